@@ -1,0 +1,60 @@
+import { randomBytes } from 'node:crypto';
+import type { ServerServices } from '@reelbout/server/features';
+import { createLogger } from '@reelbout/server/platform/logger';
+import { readSettings, settingsSchema, type Environment } from '@reelbout/server/platform/settings';
+import type { WebApp } from '@reelbout/server/platform/webApp';
+import { startServer, type RunningServer } from '@reelbout/server/server';
+import { createClient, type Client } from './client';
+import { createDatabaseIfMissing, dropDatabase, siblingDatabaseUrl } from './database';
+import { freePort } from './ports';
+
+/** The real server on PostgreSQL, with loopback stand-ins for the services outside it. */
+export interface Stack {
+  url: string;
+  /** The settings it runs with, as another process would need them. */
+  environment: Environment;
+  server: RunningServer;
+  guest: Client;
+  stop: () => Promise<void>;
+}
+
+export interface StackOptions {
+  /** Without a DATABASE_URL, the stack gets a database of its own and drops it on stopping. */
+  environment?: Environment;
+  services?: Partial<ServerServices>;
+}
+
+const blankWebApp: WebApp = {
+  serveFiles: (_request, _response, next) => next(),
+  readPage: async () => '<!DOCTYPE html><html><head><title>Reelbout</title></head><body></body></html>',
+};
+
+export async function startStack(options: StackOptions = {}): Promise<Stack> {
+  const keptDatabaseUrl = options.environment?.DATABASE_URL;
+  const databaseUrl = keptDatabaseUrl ?? siblingDatabaseUrl(`test_${randomBytes(6).toString('hex')}`);
+  await createDatabaseIfMissing(databaseUrl);
+
+  const port = options.environment?.PORT ?? String(await freePort());
+  const url = `http://127.0.0.1:${port}`;
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: port,
+    PUBLIC_URL: url,
+    AUTH_SECRET: randomBytes(32).toString('hex'),
+    SMTP_URL: 'smtp://127.0.0.1:2525',
+    MAIL_FROM: 'Reelbout <hello@reelbout.test>',
+    LOG_LEVEL: 'error',
+    TMDB_TOKEN: 'stand-in',
+    ...options.environment,
+  };
+  const settings = readSettings(settingsSchema, environment);
+  const services = { now: () => new Date(), webApp: blankWebApp, ...options.services };
+  const server = await startServer(settings, services, createLogger(settings.LOG_LEVEL));
+
+  const stop = async (): Promise<void> => {
+    await server.stop();
+    if (!keptDatabaseUrl) await dropDatabase(databaseUrl);
+  };
+  return { url, environment, server, guest: createClient(url), stop };
+}

@@ -1,0 +1,14 @@
+import { healthFeature } from './health/feature';
+import type { Clock, Context, Feature } from './platform/context';
+import type { WebApp } from './platform/webApp';
+
+/** What an entry point hands to the server. */
+export interface ServerServices {
+  now: Clock;
+  webApp: WebApp;
+}
+
+/** Every area of the server, each given the parts of the others that it needs. */
+export function createFeatures(context: Context, _services: ServerServices): Feature[] {
+  return [healthFeature(context)];
+}

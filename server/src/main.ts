@@ -1,0 +1,17 @@
+import { WEB_BUILD_FOLDER } from './paths';
+import { exitOnStartupError } from './platform/errors';
+import { createLogger } from './platform/logger';
+import { readSettings, settingsSchema } from './platform/settings';
+import { openWebBuild } from './platform/webApp';
+import { startServer } from './server';
+
+async function main(): Promise<void> {
+  const settings = readSettings(settingsSchema, process.env);
+  const services = { now: () => new Date(), webApp: await openWebBuild(WEB_BUILD_FOLDER) };
+  const server = await startServer(settings, services, createLogger(settings.LOG_LEVEL));
+  await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  await server.stop();
+  process.exit(0);
+}
+
+main().catch(exitOnStartupError);

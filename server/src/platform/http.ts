@@ -1,0 +1,78 @@
+import compression from 'compression';
+import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+import type { Authenticate, Context, Feature } from './context';
+import { notFound, toApiError } from './errors';
+import { createApiRouter } from './route';
+import type { WebApp } from './webApp';
+
+const YOUTUBE = ['https://www.youtube.com', 'https://www.youtube-nocookie.com'];
+
+function securityHeaders(publicUrl: string): RequestHandler {
+  return helmet({
+    // YouTube refuses to play an embed that sends no referrer.
+    referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        frameSrc: YOUTUBE,
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: publicUrl.startsWith('https:') ? [] : null,
+      },
+    },
+  });
+}
+
+// The route's pattern is logged in place of the address, which can hold a search or an invite code.
+function requestLog(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const start = performance.now();
+    response.on('finish', () => {
+      const ms = Math.round(performance.now() - start);
+      logger.info(
+        { method: request.method, route: request.route?.path, status: response.statusCode, ms },
+        'request',
+      );
+    });
+    next();
+  };
+}
+
+function errorAnswer(logger: Logger): ErrorRequestHandler {
+  return (error, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    const { status, headers, body } = toApiError(error, logger);
+    response
+      .status(status)
+      .set({ ...headers, 'Cache-Control': 'no-store' })
+      .type('json')
+      .json(body);
+  };
+}
+
+export function createHttpApp(
+  { settings, logger }: Context,
+  features: Feature[],
+  authenticate: Authenticate,
+  webApp: WebApp,
+): Express {
+  const app = express().set('trust proxy', settings.TRUST_PROXY).set('etag', false);
+  app.use(requestLog(logger), securityHeaders(settings.PUBLIC_URL), compression());
+  app.use(
+    '/api',
+    createApiRouter(
+      features.flatMap((feature) => feature.routes ?? []),
+      authenticate,
+    ),
+  );
+  app.use(...features.flatMap((feature) => feature.pages ?? []), webApp.serveFiles);
+  // Any other address without a file ending is a screen of the app.
+  app.get(/^[^.]*$/, async (_request, response) => {
+    response.set('Cache-Control', 'no-cache').send(await webApp.readPage());
+  });
+  app.use(() => {
+    throw notFound('There is nothing at this address.');
+  });
+  return app.use(errorAnswer(logger));
+}
