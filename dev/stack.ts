@@ -7,6 +7,7 @@ import { startServer, type RunningServer } from '@reelbout/server/server';
 import { createClient, type Client } from './client';
 import { createDatabaseIfMissing, dropDatabase, siblingDatabaseUrl } from './database';
 import { freePort } from './ports';
+import { startTmdbStandIn, type CatalogueTitle, type TmdbStandIn } from './tmdb';
 
 /** The real server on PostgreSQL, with loopback stand-ins for the services outside it. */
 export interface Stack {
@@ -15,6 +16,7 @@ export interface Stack {
   environment: Environment;
   server: RunningServer;
   guest: Client;
+  tmdb: TmdbStandIn;
   stop: () => Promise<void>;
 }
 
@@ -22,6 +24,8 @@ export interface StackOptions {
   /** Without a DATABASE_URL, the stack gets a database of its own and drops it on stopping. */
   environment?: Environment;
   services?: Partial<ServerServices>;
+  /** The titles that TMDB's stand-in knows, in place of the demo catalogue. */
+  catalogue?: readonly CatalogueTitle[];
 }
 
 const blankWebApp: WebApp = {
@@ -34,6 +38,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
   const databaseUrl = keptDatabaseUrl ?? siblingDatabaseUrl(`test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(databaseUrl);
 
+  const tmdb = await startTmdbStandIn(options.catalogue, options.services?.now);
   const port = options.environment?.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
   const environment = {
@@ -45,7 +50,9 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     SMTP_URL: 'smtp://127.0.0.1:2525',
     MAIL_FROM: 'Reelbout <hello@reelbout.test>',
     LOG_LEVEL: 'error',
-    TMDB_TOKEN: 'stand-in',
+    TMDB_TOKEN: tmdb.token,
+    TMDB_BASE_URL: tmdb.apiUrl,
+    TMDB_IMAGE_URL: tmdb.imageUrl,
     ...options.environment,
   };
   const settings = readSettings(settingsSchema, environment);
@@ -54,7 +61,8 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
 
   const stop = async (): Promise<void> => {
     await server.stop();
+    await tmdb.stop();
     if (!keptDatabaseUrl) await dropDatabase(databaseUrl);
   };
-  return { url, environment, server, guest: createClient(url), stop };
+  return { url, environment, server, guest: createClient(url), tmdb, stop };
 }
