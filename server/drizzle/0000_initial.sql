@@ -35,5 +35,25 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "titles" (
+	"id" text PRIMARY KEY NOT NULL,
+	"card" json,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	"checked_at" timestamp (3) with time zone,
+	"gone" boolean DEFAULT false NOT NULL,
+	"facts" json,
+	"providers" jsonb,
+	"offers" jsonb,
+	"recommended_ids" text[]
+);
+--> statement-breakpoint
+CREATE TABLE "tmdb_answers" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" json NOT NULL,
+	"fresh_until" timestamp (3) with time zone NOT NULL,
+	"keep_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sessions_uid_index" ON "sessions" USING btree ("uid");
+CREATE INDEX "sessions_uid_index" ON "sessions" USING btree ("uid");--> statement-breakpoint
+CREATE INDEX "tmdb_answers_keep_until_index" ON "tmdb_answers" USING btree ("keep_until");

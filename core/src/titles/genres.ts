@@ -1,3 +1,5 @@
+import type { TitleType } from './title';
+
 /** TMDB's genres: the label, and how several titles of it are called in a sentence. */
 export const GENRES: Readonly<Record<number, { label: string; plural: string } | undefined>> = {
   12: { label: 'Adventure', plural: 'adventures' },
@@ -38,6 +40,16 @@ const FILM_GENRES_OF_TV_GENRE: Readonly<Record<number, number[] | undefined>> = 
 /** Genres in film terms, so that a film and a show can be compared. */
 export function comparableGenres(genres: readonly number[]): number[] {
   return [...new Set(genres.flatMap((genre) => FILM_GENRES_OF_TV_GENRE[genre] ?? genre))];
+}
+
+const TV_ONLY_GENRES = [10759, 10762, 10763, 10764, 10765, 10766, 10767, 10768];
+const TV_GENRES = [16, 18, 35, 37, 80, 99, 9648, 10751, ...TV_ONLY_GENRES];
+
+/** Genres as TMDB files them for one type. Those that it lacks there, such as horror on TV, are dropped. */
+export function genresForType(genres: readonly number[], type: TitleType): number[] {
+  const wanted = comparableGenres(genres);
+  if (type === 'film') return wanted.filter((genre) => !TV_ONLY_GENRES.includes(genre));
+  return TV_GENRES.filter((genre) => comparableGenres([genre]).some((each) => wanted.includes(each)));
 }
 
 export function genreLabels(genres: readonly number[]): string[] {

@@ -1,3 +1,4 @@
 export * from './api';
 export * from './genres';
+export * from './services';
 export * from './title';
