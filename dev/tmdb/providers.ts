@@ -62,7 +62,7 @@ const SHARE_NOT_STREAMING = 0.22;
 
 /** Made-up offers, the same on every run. A country with none is absent, as on TMDB. */
 export function inventOffers(titleId: string): OffersByCountry {
-  const dice = digestOf(`offers ${titleId}`);
+  const dice = digestOf(`watch ${titleId}`);
   const offers: OffersByCountry = {};
   COUNTRIES.forEach((country, index) => {
     const roll = dice[index] / 256;
