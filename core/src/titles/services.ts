@@ -38,6 +38,12 @@ const SERVICE_GROUPS: ServiceGroup[] = [
   { id: 'crave', name: 'Crave', tmdbIds: [230, 2604] },
   { id: 'stan', name: 'Stan', tmdbIds: [21] },
   { id: 'jiohotstar', name: 'JioHotstar', tmdbIds: [2336] },
+  { id: 'viaplay', name: 'Viaplay', tmdbIds: [76, 2296] },
+  { id: 'movistar-plus', name: 'Movistar Plus+', tmdbIds: [2241, 149] },
+  { id: 'filmin', name: 'Filmin', tmdbIds: [63, 64] },
+  { id: 'hayu', name: 'Hayu', tmdbIds: [223, 296] },
+  { id: 'hidive', name: 'HIDIVE', tmdbIds: [430, 2390] },
+  { id: 'curiosity-stream', name: 'Curiosity Stream', tmdbIds: [190, 603, 2060] },
 ];
 
 const GROUP_OF_TMDB_ID = new Map(

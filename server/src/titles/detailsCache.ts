@@ -4,7 +4,7 @@ import { parseInput } from '../platform/errors';
 import type { Cached } from './answerCache';
 import type { CatalogContext } from './context';
 import { nullIfUnavailable, TitlesUnavailable } from './errors';
-import { DETAILS_FRESH_MS, DETAILS_USABLE_MS } from './lifetimes';
+import { DETAILS_FRESH_MS, DETAILS_USABLE_MS, PARTIAL_DETAILS_FRESH_MS } from './lifetimes';
 import type { StoredTitle, TitleStore } from './titleStore';
 import type { Lane, TmdbClient } from './tmdb/client';
 import { detailsRequest } from './tmdb/requests';
@@ -33,17 +33,20 @@ export function createDetailsCache(
   store: TitleStore,
 ): DetailsCache {
   const memory = new LRUCache<string, StoredTitle>({ max: TITLES_IN_MEMORY });
+  const loadOnce = createSingleFlight<Cached<TitleDetails> | null>();
   const renewOnce = createSingleFlight<boolean>();
 
   const isYoungerThan = (ms: number, title?: StoredTitle): boolean =>
     !!title?.checkedAt && now().getTime() - title.checkedAt.getTime() < ms;
+  const isFresh = (title?: StoredTitle): boolean =>
+    isYoungerThan(title?.details?.offers === null ? PARTIAL_DETAILS_FRESH_MS : DETAILS_FRESH_MS, title);
 
   /** From memory, and in one query for the rest. */
   async function read(ids: string[], country: string): Promise<Map<string, StoredTitle>> {
     const found = new Map<string, StoredTitle>();
     for (const id of ids) {
       const title = memory.get(country + id);
-      if (title && isYoungerThan(DETAILS_FRESH_MS, title)) found.set(id, title);
+      if (title && isFresh(title)) found.set(id, title);
     }
     const rest = ids.filter((id) => !found.has(id));
     if (rest.length === 0) return found;
@@ -71,9 +74,9 @@ export function createDetailsCache(
     });
   }
 
-  async function details(id: string, country: string): Promise<Cached<TitleDetails> | null> {
+  async function load(id: string, country: string): Promise<Cached<TitleDetails> | null> {
     let title = (await read([id], country)).get(id);
-    if (!isYoungerThan(DETAILS_FRESH_MS, title)) {
+    if (!isFresh(title)) {
       const patience = title?.checkedAt ? MAX_WAIT_WITH_COPY_MS : MAX_WAIT_MS;
       const renewed = await within(patience, renew(id, 'urgent')).catch(nullIfUnavailable);
       if (renewed) title = (await read([id], country)).get(id);
@@ -83,6 +86,8 @@ export function createDetailsCache(
     return title?.details ? { ...title.details, stale: false } : null;
   }
 
+  const details: DetailsCache['details'] = (id, country) => loadOnce(country + id, () => load(id, country));
+
   return {
     details,
 
@@ -91,7 +96,7 @@ export function createDetailsCache(
       const found = await read(ids, country);
       const isUsable = (id: string): boolean =>
         found.get(id)?.gone || isYoungerThan(DETAILS_USABLE_MS, found.get(id));
-      const expired = ids.filter((id) => !isYoungerThan(DETAILS_FRESH_MS, found.get(id)));
+      const expired = ids.filter((id) => !isFresh(found.get(id)));
       const needed = expired.filter((id) => !isUsable(id));
 
       let stale = false;

@@ -13,8 +13,8 @@ const IMAGE_MEMORY_BYTES = 24 * 2 ** 20;
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/svg+xml'];
 
 const IMAGE_HEADERS = {
-  // TMDB gives a changed image a new name.
-  'Cache-Control': 'public, max-age=31536000, immutable',
+  // TMDB gives a changed image a new name, and lets us keep one for six months.
+  'Cache-Control': 'public, max-age=15552000, immutable',
   // An SVG opened as a page must not run scripts on our origin.
   'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'; sandbox",
   // Link previews show posters on other sites.

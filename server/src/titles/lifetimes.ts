@@ -23,5 +23,7 @@ export const LIFETIMES = {
 } satisfies Record<string, Lifetime>;
 
 export const DETAILS_FRESH_MS = milliseconds({ hours: 24 });
+/** For details that came without their offers. */
+export const PARTIAL_DETAILS_FRESH_MS = milliseconds({ minutes: 10 });
 /** A lookup of many titles serves copies up to this age at once, and renews them afterwards. */
 export const DETAILS_USABLE_MS = WEEK_MS;

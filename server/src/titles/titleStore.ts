@@ -1,7 +1,8 @@
 import type { Offers, Provider, TitleCard, TitleDetails } from '@reelbout/core';
-import { eq, lt, sql } from 'drizzle-orm';
+import { subMilliseconds } from 'date-fns';
+import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 import type { CatalogContext } from './context';
-import { MAX_KEEP_MS } from './lifetimes';
+import { DETAILS_FRESH_MS, MAX_KEEP_MS } from './lifetimes';
 import { titles } from './tables';
 import type { FetchedCard } from './tmdb/cards';
 import type { FetchedDetails, TitleFacts } from './tmdb/details';
@@ -126,8 +127,12 @@ export function createTitleStore({ db, now }: CatalogContext): TitleStore {
     },
 
     async purge() {
-      const oldest = new Date(now().getTime() - MAX_KEEP_MS);
-      await db.delete(titles).where(lt(titles.savedAt, oldest));
+      const oldest = subMilliseconds(now(), MAX_KEEP_MS);
+      const isOldRefusal = and(
+        isNull(titles.card),
+        lt(titles.checkedAt, subMilliseconds(now(), DETAILS_FRESH_MS)),
+      );
+      await db.delete(titles).where(or(lt(titles.savedAt, oldest), isOldRefusal));
       // Lists renew a title's card but not its details.
       await db
         .update(titles)

@@ -42,10 +42,15 @@ export const titleRow = z.object({
   vote_count: z.int32().min(0).catch(0),
 });
 
+type TitleRow = z.infer<typeof titleRow>;
+
+export const nameOf = (row: TitleRow): string =>
+  row.title || row.name || row.original_title || row.original_name;
+
 /** Null for a row that the app never shows. `listType` serves rows that do not state their own. */
-export function cardOf(row: z.infer<typeof titleRow>, listType?: TitleType): FetchedCard | null {
+export function cardOf(row: TitleRow, listType?: TitleType): FetchedCard | null {
   const mediaType = row.media_type ?? (listType && MEDIA_TYPES[listType]);
-  const name = row.title || row.name || row.original_title || row.original_name;
+  const name = nameOf(row);
   if (!mediaType || !name || row.adult || row.softcore) return null;
   const releaseDate = row.release_date ?? row.first_air_date;
   return {

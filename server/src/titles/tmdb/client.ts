@@ -51,7 +51,7 @@ export function createTmdbClient({
     pausedUntil = Math.max(pausedUntil, performance.now() + seconds * 1_000);
     queue.pause();
     clearTimeout(pauseTimer);
-    pauseTimer = setTimeout(() => queue.start(), pausedUntil - performance.now());
+    pauseTimer = setTimeout(() => queue.start(), pausedUntil - performance.now()).unref();
   }
 
   async function send<Value>({ address, answer }: TmdbRequest<Value>): Promise<Value | null> {

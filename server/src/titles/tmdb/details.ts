@@ -1,7 +1,7 @@
 import type { TitleDetails, TitleType, Trailer } from '@reelbout/core';
 import * as z from 'zod';
 import { distinct } from '../distinct';
-import { cardOf, pageAnswers, titleRow, type FetchedCard } from './cards';
+import { cardOf, nameOf, pageAnswers, titleRow, type FetchedCard } from './cards';
 import { countOrNull, tidyText, usableRows } from './fields';
 import { worldOffersAnswer, type WorldOffers } from './providers';
 
@@ -56,6 +56,7 @@ function detailsOf(type: TitleType): z.ZodType<FetchedDetails | null> {
       'watch/providers': worldOffersAnswer.nullable().catch(null),
       recommendations: pageAnswers[type].catch({ titles: [], more: false }),
     })
+    .refine(nameOf, 'The title has no name')
     .transform((row) => {
       const card = cardOf(row, type);
       if (!card) return null;

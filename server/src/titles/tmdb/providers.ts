@@ -8,7 +8,8 @@ const LAST_PLACE = 9_999;
 
 /** Providers that only rent or sell. TMDB's lists do not tell them from services. */
 const SHOP_IDS = new Set([
-  2, 3, 7, 10, 20, 35, 40, 58, 60, 61, 68, 124, 130, 133, 192, 1993, 2207, 2209, 2286, 2601, 2671,
+  2, 3, 7, 10, 20, 35, 40, 58, 60, 61, 68, 71, 124, 130, 133, 140, 189, 192, 324, 349, 423, 426, 451, 697,
+  1993, 2102, 2207, 2209, 2286, 2307, 2601, 2671,
 ]);
 
 const providerRow = z
@@ -104,9 +105,11 @@ export function servicesAnswer(country: string): z.ZodType<{ services: PlacedSer
   });
 }
 
+// Some of TMDB's own names are misspelt or long out of date.
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 const countryRow = z
-  .object({ iso_3166_1: countrySchema, english_name: tidyText(MAX_NAME_LENGTH) })
-  .transform((row) => ({ code: row.iso_3166_1, name: row.english_name || row.iso_3166_1 }));
+  .object({ iso_3166_1: countrySchema })
+  .transform(({ iso_3166_1: code }) => ({ code, name: countryNames.of(code) ?? code }));
 
 export const countriesAnswer: z.ZodType<{ countries: OfferCountry[] }> = z
   .object({ results: usableRows(countryRow) })
