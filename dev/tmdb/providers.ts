@@ -45,6 +45,8 @@ export const PROVIDERS: CatalogueProvider[] = [
   { id: 3, name: 'Google Play Movies', kind: 'shop', countries: COUNTRIES },
 ];
 
+export const logoPathOf = ({ id }: CatalogueProvider): string => `/logo-${id}.jpg`;
+
 const SHOPS = PROVIDERS.filter(({ kind }) => kind === 'shop').map(({ id }) => id);
 
 function streamingOffersIn(country: string): CountryOffers[] {

@@ -1,6 +1,6 @@
 import { mediaTypeOf, tmdbIdOf, type CatalogueTitle } from './catalogue';
 import { Refusal } from './errors';
-import { PROVIDERS } from './providers';
+import { logoPathOf, PROVIDERS } from './providers';
 
 export type Query = Partial<Record<string, string>>;
 
@@ -52,7 +52,7 @@ export function providerRow(id: number): object {
   return {
     provider_id: id,
     provider_name: provider?.name ?? `Provider ${id}`,
-    logo_path: provider ? `/logo-${id}.jpg` : null,
+    logo_path: provider ? logoPathOf(provider) : null,
     display_priority: provider ? PROVIDERS.indexOf(provider) : PROVIDERS.length,
   };
 }

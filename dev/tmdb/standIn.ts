@@ -65,7 +65,7 @@ export async function startTmdbStandIn(
   const app = express()
     .set('etag', false)
     .use('/3', receive, playOutage, admit, apiRouter(library, now))
-    .use('/t/p', playOutage, imageRouter())
+    .use('/t/p', playOutage, imageRouter(titles))
     .use((_request, _response, next) => next(new Refusal('notFound')))
     .use(sendRefusal);
   const server = createServer(app);
