@@ -25,10 +25,7 @@ export const planet: Scene = (stage) => {
       ...times(14, (index) =>
         band([glow, mid, glow, paper, mid][index % 5], radius * ((index - between(0, 0.7)) / 7 - 1), radius),
       ),
-      path(
-        `M${-radius} 0A${radius} ${radius * 0.6} 0 0 0 ${radius} ${-radius / 4}V${radius}H${-radius}Z`,
-        sheer(ink, 0.6),
-      ),
+      wash([sheer(mid, 0), sheer(deep, 0.8), ink], -radius / 3, radius),
     );
   const rings = (sweep: number): string =>
     stroke(`M-215 0A215 48 0 0 ${sweep} 215 0`, accent, 13) +
