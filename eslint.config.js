@@ -15,8 +15,8 @@ const mayNotImport = (folder, patterns) => ({
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'mobile/android', 'mobile/ios']),
   expo,
-  { files: ['**/*.{ts,tsx}'], extends: [typescript.recommended] },
-  { languageOptions: { globals: globals.node } },
+  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.recommended] },
+  { languageOptions: { globals: globals.node }, rules: { 'react/no-unescaped-entities': 'off' } },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   // tsc and the bundlers resolve imports, and far faster.
   {
@@ -33,13 +33,13 @@ export default defineConfig(
     ),
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: ['**/test/**', 'e2e/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },

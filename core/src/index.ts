@@ -1,3 +1,4 @@
 export * from './api';
 export * from './ranking';
 export * from './titles';
+export * from './wording';

@@ -8,7 +8,7 @@ export function textLine(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .min(1, 'This can’t be empty.')
+    .min(1, "This can't be empty.")
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .regex(PRINTABLE, 'Leave out line breaks and control characters.');
 }

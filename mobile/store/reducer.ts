@@ -1,0 +1,31 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from '../services/api';
+import { canonSlice } from './slices/canon';
+import { connectionSlice } from './slices/connection';
+import { marksSlice } from './slices/marks';
+import { onboardingSlice } from './slices/onboarding';
+import { preferencesSlice } from './slices/preferences';
+import { recentTitlesSlice } from './slices/recentTitles';
+import { savedDataOpened, savingSlice } from './slices/saving';
+import { toastSlice } from './slices/toast';
+import { votesSlice } from './slices/votes';
+
+const slices = combineSlices(
+  api,
+  canonSlice,
+  connectionSlice,
+  marksSlice,
+  onboardingSlice,
+  preferencesSlice,
+  recentTitlesSlice,
+  savingSlice,
+  toastSlice,
+  votesSlice,
+);
+
+export type RootState = ReturnType<typeof slices>;
+
+/** Opening saved data replaces every saved slice at once; one with nothing saved starts afresh. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  return slices(savedDataOpened.match(action) ? { ...state, ...action.payload.slices } : state, action);
+}

@@ -1,0 +1,16 @@
+import { countrySchema, titleSchema } from '@reelbout/core';
+import * as z from 'zod';
+import { marksShelf } from './marksShelf';
+import { wholeShelf, type Shelf } from './shelf';
+import { votesShelf } from './votesShelf';
+
+/** Saved apart for the guest and for each account, in this order: what depends on a shelf comes after it. */
+export const OWNER_SHELVES: Shelf[] = [
+  marksShelf,
+  votesShelf,
+  wholeShelf('preferences', z.object({ country: countrySchema.nullable(), services: z.array(z.string()) })),
+  wholeShelf('recentTitles', z.array(titleSchema)),
+];
+
+/** Saved once for the device, whoever uses it. */
+export const DEVICE_SHELVES: Shelf[] = [wholeShelf('onboarding', z.object({ finished: z.boolean() }))];

@@ -1,0 +1,9 @@
+/** Gives a function that runs tasks one at a time, in the order asked. */
+export function takeTurns(): <Result>(task: () => Promise<Result>) => Promise<Result> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+}

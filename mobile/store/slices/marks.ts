@@ -1,0 +1,91 @@
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { summaryOf, type Title, type TitleStatus } from '@reelbout/core';
+import type { AppThunk } from '../types';
+import { titlesReceived } from './recentTitles';
+
+const BUCKET_COUNT = 61;
+const SUMMARY_FRESH_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** What the user has said about a title, with the summary that draws it offline. */
+export interface Mark {
+  title: Title;
+  status: TitleStatus;
+  /** In milliseconds. Between devices, the later one wins. */
+  updatedAt: number;
+  /** Whether the server has acknowledged this very edit. */
+  synced: boolean;
+}
+
+export type MarkBucket = Record<string, Mark>;
+
+interface MarksState {
+  /** Marks are spread over buckets, so that an edit copies and saves only a small share of them. */
+  buckets: Record<string, MarkBucket>;
+  /** Rises when the seen titles change, which calls for a refit. */
+  seenRevision: number;
+}
+
+function bucketOf(titleId: string): number {
+  return Number(titleId.slice(titleId.indexOf(':') + 1)) % BUCKET_COUNT;
+}
+
+function findMark(state: MarksState, titleId: string): Mark | undefined {
+  return state.buckets[bucketOf(titleId)]?.[titleId];
+}
+
+function putMark(state: MarksState, mark: Mark): void {
+  const { id } = mark.title;
+  if (mark.status === 'seen' || findMark(state, id)?.status === 'seen') state.seenRevision += 1;
+  state.buckets[bucketOf(id)] ??= {};
+  state.buckets[bucketOf(id)][id] = mark;
+}
+
+const initialState: MarksState = { buckets: {}, seenRevision: 0 };
+
+export const marksSlice = createSlice({
+  name: 'marks',
+  initialState,
+  reducers: {
+    marksWritten(state, { payload }: PayloadAction<Mark[]>) {
+      for (const mark of payload) putMark(state, mark);
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(titlesReceived, (state, { payload }) => {
+      for (const title of payload) {
+        const mark = findMark(state, title.id);
+        if (mark && Date.parse(title.cachedAt) - Date.parse(mark.title.cachedAt) > SUMMARY_FRESH_MS) {
+          putMark(state, { ...mark, title });
+        }
+      }
+    }),
+  selectors: {
+    selectMark: findMark,
+    selectStatus: (state, titleId: string): TitleStatus => findMark(state, titleId)?.status ?? 'unseen',
+    selectMarks: createSelector([(state: MarksState) => state.buckets], (buckets) =>
+      Object.values(buckets).flatMap((bucket) => Object.values(bucket)),
+    ),
+  },
+});
+
+const { marksWritten } = marksSlice.actions;
+export const { selectMark, selectStatus, selectMarks } = marksSlice.selectors;
+
+export const selectSeenTitles = createSelector([selectMarks], (marks) =>
+  marks.filter((mark) => mark.status === 'seen').map((mark) => mark.title),
+);
+
+/** The one way to change what the user has said about titles. Removal writes `unseen`. */
+export function setStatus(titles: Title[], status: TitleStatus): AppThunk {
+  return (dispatch, getState, { now }) => {
+    const state = getState();
+    const marks = titles
+      .filter((title) => selectStatus(state, title.id) !== status)
+      .map((title) => {
+        // An edit must outrank the one it replaces, even if the clock has gone back.
+        const updatedAt = Math.max(now(), (selectMark(state, title.id)?.updatedAt ?? 0) + 1);
+        return { title: summaryOf(title), status, updatedAt, synced: false };
+      });
+    if (marks.length > 0) dispatch(marksWritten(marks));
+  };
+}

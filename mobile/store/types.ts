@@ -1,0 +1,19 @@
+import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+import type { AppServices } from '../services/appServices';
+import type { RootState } from './reducer';
+import type { KeptReads } from './saving/keptReads';
+import type { Saver } from './saving/saver';
+
+export type { RootState };
+
+/** The third argument of every thunk. */
+export interface StoreTools extends AppServices {
+  http: AxiosInstance;
+  saver: Saver;
+  keptReads: KeptReads;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, StoreTools, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreTools, UnknownAction>;
+export type Listen = TypedStartListening<RootState, AppDispatch, StoreTools>;
