@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, MAX_COLUMN_WIDTH, radius, space } from '../../constants/theme';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  heading: string;
+  message?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel over the foot of the screen. Render it only while it is open. */
+export function Sheet({ heading, message, onClose, children }: Props): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      aria-label={heading}
+      onRequestClose={onClose}
+      statusBarTranslucent
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <View style={styles.top}>
+            <Text role="heading" aria-level={2} variant="subheading" style={styles.heading}>
+              {heading}
+            </Text>
+            <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+          </View>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {message && <Text color="secondary">{message}</Text>}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<Props, 'children'> {
+  confirm: { label: string; onPress: () => void; busy?: boolean };
+}
+
+/** Asks before something that is hard to take back. `Alert.alert` does nothing in a browser. */
+export function ConfirmSheet({ confirm, ...sheet }: ConfirmProps): ReactNode {
+  return (
+    <Sheet {...sheet}>
+      <Button {...confirm} />
+      <Button variant="glass" label="Cancel" onPress={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  heading: { flex: 1 },
+  content: { gap: space.md, padding: space.lg, paddingTop: 0 },
+});
