@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { Logger } from 'pino';
 import { createAuthenticator } from './accounts/sessions';
 import { createFeatures, type ServerServices } from './features';
@@ -14,6 +14,7 @@ import type { Settings } from './platform/settings';
 const DRAIN_MS = 15_000;
 
 export interface RunningServer {
+  http: Server;
   context: Context;
   features: Feature[];
   /** Takes no new requests, and lets those under way finish. */
@@ -59,5 +60,5 @@ export async function startServer(
     await Promise.all(features.map((feature) => feature.stop?.()));
     await pool.end();
   };
-  return { context, features, stop };
+  return { http, context, features, stop };
 }

@@ -16,6 +16,7 @@ function securityHeaders(publicUrl: string): RequestHandler {
     contentSecurityPolicy: {
       directives: {
         frameSrc: YOUTUBE,
+        scriptSrc: ["'self'", 'https://www.youtube.com/iframe_api', 'https://www.youtube.com/s/player/'],
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
         upgradeInsecureRequests: publicUrl.startsWith('https:') ? [] : null,

@@ -1,0 +1,57 @@
+import path from 'node:path';
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const APP_ID = 'app.reelbout';
+const BLACK = '#000000';
+const LINK_PATHS = ['/poll/', '/join/', '/u/'];
+
+// A phone build is tied to one server, whose https links open the app.
+const serverUrl = process.env.PUBLIC_URL?.replace(/\/+$/, '');
+const linkHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).host] : [];
+
+const image = (name: string): string => path.join(__dirname, 'assets/images', name);
+
+/** Android gives AsyncStorage 6 MB unless told otherwise. */
+const withRoomForVotes: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key);
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '128' }] };
+  });
+
+export default withRoomForVotes({
+  name: 'Reelbout',
+  slug: 'reelbout',
+  version: '1.0.0',
+  scheme: 'reelbout',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BLACK,
+  icon: image('icon.png'),
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: image('adaptive-icon.png'),
+      monochromeImage: image('monochrome-icon.png'),
+      backgroundColor: BLACK,
+    },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
+  },
+  web: { favicon: path.relative(process.cwd(), image('favicon.png')), themeColor: BLACK, lang: 'en' },
+  plugins: [
+    ['expo-splash-screen', { image: image('splash-icon.png'), imageWidth: 160, backgroundColor: BLACK }],
+    'expo-font',
+    'expo-web-browser',
+  ],
+  extra: { serverUrl },
+});

@@ -1,0 +1,60 @@
+import { createStaticNavigation, DarkTheme, type StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { useMemo, type ReactNode } from 'react';
+import { Recoverable } from '../components/shell/Recoverable';
+import { colors } from '../constants/theme';
+import { useAppSelector, useServices } from '../store/hooks';
+import { WelcomeScreen } from './onboarding/WelcomeScreen';
+import { rankingScreens } from './ranking/screens';
+import { Tabs } from './tabs/Tabs';
+import { titleScreens } from './title/screens';
+
+const useIsNewcomer = (): boolean => useAppSelector((state) => !state.onboarding.finished);
+
+// Each route group lists its screens and their links in its own screens.ts.
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children, navigation }) => (
+    <Recoverable onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</Recoverable>
+  ),
+  screens: {
+    Welcome: { screen: WelcomeScreen, if: useIsNewcomer, linking: 'welcome' },
+    Tabs,
+    ...rankingScreens,
+    ...titleScreens,
+  },
+});
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+const theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.background,
+    border: colors.line,
+  },
+};
+
+const documentTitle = { formatter: () => 'Reelbout' };
+
+export function RootNavigator(): ReactNode {
+  const { serverUrl } = useServices();
+  // A link opens on top of the tabs, so Back works and onboarding is not in the way.
+  const linking = useMemo(
+    () => ({ enabled: true, prefixes: [createURL('/'), serverUrl], config: { initialRouteName: 'Tabs' } }),
+    [serverUrl],
+  );
+  return <Navigation theme={theme} linking={linking} documentTitle={documentTitle} />;
+}

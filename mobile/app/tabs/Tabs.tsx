@@ -1,0 +1,34 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Recoverable } from '../../components/shell/Recoverable';
+import { Icon, type IconName } from '../../components/ui';
+import { colors, fonts } from '../../constants/theme';
+import { haptics } from '../../services/haptics';
+import { RankScreen } from './RankScreen';
+
+const withIcon = (filled: IconName, outlined: IconName): BottomTabNavigationOptions => ({
+  tabBarIcon: ({ focused }) => (
+    <Icon size={24} name={focused ? filled : outlined} color={focused ? 'accent' : 'muted'} />
+  ),
+});
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: {
+    headerShown: false,
+    tabBarActiveTintColor: colors.text,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: {
+      fontFamily: fonts.medium,
+      fontWeight: 'normal',
+      fontSize: 12,
+      lineHeight: 14,
+      overflow: 'visible',
+    },
+    tabBarIconStyle: { height: 26 },
+  },
+  screenListeners: { tabPress: haptics.select },
+  screenLayout: ({ children }) => <Recoverable>{children}</Recoverable>,
+  screens: {
+    Rank: { screen: RankScreen, linking: 'rank', options: withIcon('podium', 'podium-outline') },
+  },
+});
