@@ -1,0 +1,32 @@
+import type { Server } from 'node:http';
+import { SOCKET_PATH } from '@reelbout/core';
+import type { WebApp } from '@reelbout/server/platform/webApp';
+import { createProxyServer } from 'http-proxy-3';
+import pRetry from 'p-retry';
+
+/** Serves the app from Expo's bundler through our server, so that development has one origin, as production does. */
+export function proxyBundler(port: number): WebApp & { forwardReloads: (http: Server) => void } {
+  const target = `http://localhost:${port}`;
+  const proxy = createProxyServer({ target });
+  return {
+    serveFiles(request, response, next) {
+      // Fast refresh evaluates the code that it is sent.
+      response.removeHeader('Content-Security-Policy');
+      const isScreen = request.method === 'GET' && !/\.|^\/assets\b/.test(request.path);
+      if (isScreen) next();
+      else proxy.web(request, response, {}, next);
+    },
+    readPage: () =>
+      pRetry(async () => (await fetch(`${target}/?platform=web`)).text(), {
+        retries: 240,
+        factor: 1,
+        minTimeout: 500,
+      }),
+    forwardReloads(http) {
+      http.on('upgrade', (request, socket, head) => {
+        if (!request.url?.startsWith(SOCKET_PATH))
+          proxy.ws(request, socket, head, {}, () => socket.destroy());
+      });
+    },
+  };
+}
