@@ -1,0 +1,3 @@
+export * from './api';
+export * from './signIn';
+export * from './user';
