@@ -2,4 +2,5 @@ export * from './accounts';
 export * from './api';
 export * from './ranking';
 export * from './titles';
+export * from './watch';
 export * from './wording';
