@@ -41,6 +41,7 @@ async function main(environment: Environment): Promise<void> {
     services: { webApp },
   });
   webApp.forwardReloads(stack.server.http);
+  stack.mail.onMail = ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`);
 
   const bundler = startBundler(Number(EXPO_PORT), Number(PORT));
   const ended = once(bundler, 'exit');

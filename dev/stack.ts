@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import type { ServerServices } from '@reelbout/server/features';
+import { createSmtpMail } from '@reelbout/server/mail/smtp';
 import { createLogger } from '@reelbout/server/platform/logger';
 import { readSettings, settingsSchema, type Environment } from '@reelbout/server/platform/settings';
 import type { WebApp } from '@reelbout/server/platform/webApp';
 import { startServer, type RunningServer } from '@reelbout/server/server';
 import { createClient, type Client } from './client';
 import { createDatabaseIfMissing, dropDatabase, siblingDatabaseUrl } from './database';
+import { startMailbox, type Mailbox } from './mail';
 import { freePort } from './ports';
 import { startTmdbStandIn, type CatalogueTitle, type TmdbStandIn } from './tmdb';
 
@@ -17,6 +19,7 @@ export interface Stack {
   server: RunningServer;
   guest: Client;
   tmdb: TmdbStandIn;
+  mail: Mailbox;
   stop: () => Promise<void>;
 }
 
@@ -39,6 +42,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
   await createDatabaseIfMissing(databaseUrl);
 
   const tmdb = await startTmdbStandIn(options.catalogue, options.services?.now);
+  const mail = await startMailbox();
   const port = options.environment?.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
   const environment = {
@@ -47,7 +51,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     PORT: port,
     PUBLIC_URL: url,
     AUTH_SECRET: randomBytes(32).toString('hex'),
-    SMTP_URL: 'smtp://127.0.0.1:2525',
+    SMTP_URL: mail.url,
     MAIL_FROM: 'Reelbout <hello@reelbout.test>',
     LOG_LEVEL: 'error',
     TMDB_TOKEN: tmdb.token,
@@ -56,13 +60,19 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     ...options.environment,
   };
   const settings = readSettings(settingsSchema, environment);
-  const services = { now: () => new Date(), webApp: blankWebApp, ...options.services };
+  const services = {
+    now: () => new Date(),
+    webApp: blankWebApp,
+    mail: createSmtpMail(settings),
+    ...options.services,
+  };
   const server = await startServer(settings, services, createLogger(settings.LOG_LEVEL));
 
   const stop = async (): Promise<void> => {
     await server.stop();
     await tmdb.stop();
+    await mail.stop();
     if (!keptDatabaseUrl) await dropDatabase(databaseUrl);
   };
-  return { url, environment, server, guest: createClient(url), tmdb, stop };
+  return { url, environment, server, guest: createClient(url), tmdb, mail, stop };
 }

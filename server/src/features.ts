@@ -1,4 +1,7 @@
+import { accountsFeature } from './accounts/feature';
 import { healthFeature } from './health/feature';
+import type { MailService } from './mail/mailService';
+import { mediaFeature } from './media/feature';
 import type { Clock, Context, Feature } from './platform/context';
 import type { WebApp } from './platform/webApp';
 import { createTitleCatalog } from './titles/catalog';
@@ -8,11 +11,21 @@ import { watchFeature } from './watch/feature';
 /** What an entry point hands to the server. */
 export interface ServerServices {
   now: Clock;
+  mail: MailService;
   webApp: WebApp;
 }
 
 /** Every area of the server, each given the parts of the others that it needs. */
-export function createFeatures(context: Context, _services: ServerServices): Feature[] {
+export function createFeatures(context: Context, services: ServerServices): Feature[] {
   const catalog = createTitleCatalog(context);
-  return [healthFeature(context), titlesFeature(context, catalog), watchFeature(catalog)];
+  return [
+    healthFeature(context),
+    accountsFeature(context, services.mail, {
+      onGoingPublic: [],
+      onDeleting: [],
+    }),
+    mediaFeature(context),
+    titlesFeature(context, catalog),
+    watchFeature(catalog),
+  ];
 }

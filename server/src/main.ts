@@ -1,3 +1,4 @@
+import { createSmtpMail } from './mail/smtp';
 import { WEB_BUILD_FOLDER } from './paths';
 import { exitOnStartupError } from './platform/errors';
 import { createLogger } from './platform/logger';
@@ -7,7 +8,11 @@ import { startServer } from './server';
 
 async function main(): Promise<void> {
   const settings = readSettings(settingsSchema, process.env);
-  const services = { now: () => new Date(), webApp: await openWebBuild(WEB_BUILD_FOLDER) };
+  const services = {
+    now: () => new Date(),
+    mail: createSmtpMail(settings),
+    webApp: await openWebBuild(WEB_BUILD_FOLDER),
+  };
   const server = await startServer(settings, services, createLogger(settings.LOG_LEVEL));
   await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   await server.stop();

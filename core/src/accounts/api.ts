@@ -5,6 +5,8 @@ import { emailSchema, signInCodeSchema } from './signIn';
 import { userChangesSchema, userSchema } from './user';
 
 export const MAX_UPLOAD_MEGABYTES = 10;
+/** The side of a stored avatar. */
+export const AVATAR_PIXELS = 512;
 
 export const accountEndpoints = {
   requestCode: defineEndpoint({

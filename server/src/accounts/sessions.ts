@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns';
-import { eq, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import type { Authenticate, Context } from '../platform/context';
 import type { Database } from '../platform/database';
 import { notSignedIn } from '../platform/errors';
@@ -15,6 +15,15 @@ export async function openSession(db: Database, uid: string, now: Date): Promise
   const token = randomBytes(32).toString('base64url');
   await db.insert(sessions).values({ uid, tokenHash: hashOf(token), expiresAt: addDays(now, SESSION_DAYS) });
   return token;
+}
+
+export async function closeSession({ db, live }: Context, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  live.closeSession(sessionId);
+}
+
+export async function purgeSessions({ db, now }: Context): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.expiresAt, now()));
 }
 
 export function createAuthenticator({ db, now }: Context): Authenticate {

@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/columns';
 
 export const users = pgTable('users', {
@@ -27,4 +27,19 @@ export const sessions = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.uid)],
+);
+
+/** Kept for an hour past their use, since the hourly limits on an address are counted from them. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: uuid().primaryKey(),
+    email: text().notNull(),
+    codeHmac: text().notNull(),
+    used: boolean().notNull().default(false),
+    wrongGuesses: integer().notNull().default(0),
+    lastWrongAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.email)],
 );

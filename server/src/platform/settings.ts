@@ -13,6 +13,7 @@ export const settingsSchema = z.object({
   AUTH_SECRET: z.string().min(32, 'must have at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   TMDB_TOKEN: z.string(),
   TMDB_BASE_URL: webAddress.default('https://api.themoviedb.org/3'),
   TMDB_IMAGE_URL: webAddress.default('https://image.tmdb.org/t/p'),
