@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './api';
 export * from './ranking';
+export * from './sync';
 export * from './titles';
 export * from './watch';
 export * from './wording';

@@ -1,16 +1,45 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import type { ApiRequest } from '@reelbout/core';
-import { connectionChanged } from '../store/slices/connection';
+import { requestFor, type AnswerOf, type ApiRequest, type Endpoint, type InputOf } from '@reelbout/core';
+import { connectionChanged, selectOffline } from '../store/slices/connection';
+import { selectOwner } from '../store/slices/saving';
+import { selectToken, tokenChanged } from '../store/slices/session';
 import type { AppDispatch, AppThunk } from '../store/types';
 import { sendRequest, type ApiFailure, type ApiOutcome } from './http';
 
-/** Every call to the server goes through here. */
-export function callServer(request: ApiRequest): AppThunk<Promise<ApiOutcome>> {
-  return async (dispatch, _getState, { http }) => {
-    const outcome = await sendRequest(http, request);
-    dispatch(connectionChanged({ offline: outcome.error?.status === 0 }));
-    return outcome;
+const OWNER_CHANGED: ApiFailure = {
+  status: 0,
+  code: 'owner_changed',
+  message: 'The account on this device changed. Try again.',
+};
+
+/** Signs out, and leaves the account's data open, if the refused token is still the one in use. */
+export function tokenRefused(token: string): AppThunk {
+  return (dispatch, getState, { tokens }) => {
+    if (selectToken(getState()) === token) dispatch(tokenChanged(null));
+    void tokens.drop(token);
   };
+}
+
+/** Every call to the server goes through here. A reply reaches only the owner who asked for it. */
+export function callServer(request: ApiRequest): AppThunk<Promise<ApiOutcome>> {
+  return async (dispatch, getState, { http }) => {
+    const [owner, token] = [selectOwner(getState()), selectToken(getState())];
+    const outcome = await sendRequest(http, request, token);
+    const offline = outcome.error?.status === 0;
+    if (offline !== selectOffline(getState())) dispatch(connectionChanged({ offline }));
+    if (selectOwner(getState()) !== owner) return { error: OWNER_CHANGED };
+    if (!token || outcome.error?.status !== 401) return outcome;
+    dispatch(tokenRefused(token));
+    // A call that is open to anyone still works without the token.
+    return dispatch(callServer(request));
+  };
+}
+
+export function callEndpoint<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+): AppThunk<Promise<ApiOutcome<AnswerOf<E>>>> {
+  return callServer(requestFor(endpoint, input)) as AppThunk<Promise<ApiOutcome<AnswerOf<E>>>>;
 }
 
 export type BaseQuery = BaseQueryFn<ApiRequest, unknown, ApiFailure>;

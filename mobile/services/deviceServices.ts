@@ -1,9 +1,10 @@
 import 'react-native-get-random-values';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { countrySchema } from '@reelbout/core';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { AppServices } from './appServices';
+import { tokenVault } from './tokenVault';
 
 /** The real services. A browser always calls the origin that served the app. */
 export function createDeviceServices(phoneServerUrl: string | undefined): AppServices {
@@ -12,6 +13,8 @@ export function createDeviceServices(phoneServerUrl: string | undefined): AppSer
   return {
     serverUrl,
     storage: AsyncStorage,
+    tokenVault,
+    timeZone: () => getCalendars()[0]?.timeZone ?? null,
     now: () => Date.now(),
     country: countrySchema.catch('US').parse(getLocales()[0]?.regionCode),
   };

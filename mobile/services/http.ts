@@ -1,5 +1,5 @@
 import { errorBodySchema, type ApiRequest } from '@reelbout/core';
-import axios, { type AxiosInstance } from 'axios';
+import axios, { mergeConfig, type AxiosInstance } from 'axios';
 
 const TIMEOUT_MS = 10_000;
 
@@ -28,8 +28,13 @@ export function createHttpClient(serverUrl: string): AxiosInstance {
   return axios.create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null });
 }
 
-export async function sendRequest(http: AxiosInstance, request: ApiRequest): Promise<ApiOutcome> {
-  const response = await http.request(request).catch(() => null);
+export async function sendRequest(
+  http: AxiosInstance,
+  request: ApiRequest,
+  token: string | null,
+): Promise<ApiOutcome> {
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const response = await http.request(mergeConfig(request, { headers })).catch(() => null);
   if (!response) return { error: OFFLINE };
   if (response.status === 200 && typeof response.data === 'object') return { data: response.data };
   // Any other shape comes from something in between, such as a hotel's sign-in page.

@@ -7,6 +7,7 @@ import { onboardingSlice } from './slices/onboarding';
 import { preferencesSlice } from './slices/preferences';
 import { recentTitlesSlice } from './slices/recentTitles';
 import { savedDataOpened, savingSlice } from './slices/saving';
+import { sessionSlice } from './slices/session';
 import { toastSlice } from './slices/toast';
 import { votesSlice } from './slices/votes';
 
@@ -19,6 +20,7 @@ const slices = combineSlices(
   preferencesSlice,
   recentTitlesSlice,
   savingSlice,
+  sessionSlice,
   toastSlice,
   votesSlice,
 );

@@ -6,6 +6,7 @@ import { rootReducer } from './reducer';
 import { keepCanonFitted } from './refit';
 import { createKeptReads } from './saving/keptReads';
 import { createSaver } from './saving/saver';
+import { createTokens } from './saving/tokens';
 import { rememberReceivedTitles } from './titleIntake';
 import type { AppDispatch, RootState, StoreTools } from './types';
 
@@ -14,11 +15,13 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch; tools: StoreT
 /** Nothing under store/ imports React Native, so the same code runs in Node for tests and benchmarks. */
 export function createAppStore(services: AppServices): AppStore {
   const keptReads = createKeptReads(services.storage, services.now);
+  const tokens = createTokens(services.tokenVault);
   const tools: StoreTools = {
     ...services,
     http: createHttpClient(services.serverUrl),
     keptReads,
-    saver: createSaver(services.storage, () => store, keptReads.clear),
+    tokens,
+    saver: createSaver({ storage: services.storage, tokens, keptReads }, () => store),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreTools>({ extra: tools });
   const store = configureStore({

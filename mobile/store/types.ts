@@ -4,6 +4,7 @@ import type { AppServices } from '../services/appServices';
 import type { RootState } from './reducer';
 import type { KeptReads } from './saving/keptReads';
 import type { Saver } from './saving/saver';
+import type { Tokens } from './saving/tokens';
 
 export type { RootState };
 
@@ -11,6 +12,7 @@ export type { RootState };
 export interface StoreTools extends AppServices {
   http: AxiosInstance;
   saver: Saver;
+  tokens: Tokens;
   keptReads: KeptReads;
 }
 

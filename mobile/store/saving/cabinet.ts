@@ -16,12 +16,15 @@ export interface Cabinet {
   unreadable: boolean;
   /** Writes what differs from the last save, shelf by shelf, and stops at the first failure. */
   save: (state: Partial<RootState>) => Promise<void>;
+  /** Removes every key that could be read, last shelf first. */
+  erase: () => Promise<void>;
 }
 
 interface OpenShelf {
   slice: unknown;
   unreadable: boolean;
   save: Cabinet['save'];
+  erase: Cabinet['erase'];
 }
 
 async function openShelf(
@@ -78,6 +81,11 @@ async function openShelf(
       }
       [saved, savedSlice] = [parts, slice];
     },
+    async erase() {
+      const keys = Object.values(readableKeys).flat();
+      [saved, savedSlice] = [{}, undefined];
+      if (keys.length > 0) await storage.multiRemove(keys);
+    },
   };
 }
 
@@ -95,6 +103,9 @@ export async function openCabinet(
     unreadable: opened.some((shelf) => shelf.unreadable),
     async save(state) {
       for (const shelf of opened) await shelf.save(state);
+    },
+    async erase() {
+      for (const shelf of [...opened].reverse()) await shelf.erase();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { titleIdSchema, titleStatusSchema, typeOfTitleId } from '@reelbout/core';
 import * as z from 'zod';
-import type { Mark, MarkBucket } from '../slices/marks';
+import { marksMerged, marksSlice, type Mark, type MarkBucket } from '../slices/marks';
 import type { Shelf } from './shelf';
 
 const maybeNumber = z.number().nullable();
@@ -55,4 +55,9 @@ export const marksShelf: Shelf<'marks', MarkBucket> = {
   encode: (bucket) => Object.values(bucket).map(toRow),
   decode: (saved) => Object.fromEntries(bucketSchema.parse(saved).map((row) => [row[0], fromRow(row)])),
   merge: (older, newer) => ({ ...older, ...newer }),
+  adopt: (own, guest) =>
+    marksSlice.reducer(
+      own,
+      marksMerged(Object.values(guest.buckets).flatMap((bucket) => Object.values(bucket))),
+    ),
 };

@@ -1,3 +1,4 @@
+import type { User } from '@reelbout/core';
 import type * as z from 'zod';
 import type { RootState } from '../types';
 
@@ -12,6 +13,11 @@ export interface Shelf<Name extends keyof RootState = keyof RootState, Part = un
   decode(saved: unknown): Part;
   /** Joins two copies of a part, left by a key that could not be read for a time. By default the newer stands. */
   merge?(older: Part, newer: Part): Part;
+  /**
+   * Brings the guest's slice into an account's at sign-in, and again if a crash cut that short.
+   * By default the account keeps its own, and takes the guest's only if it has none.
+   */
+  adopt?(own: RootState[Name] | undefined, guest: RootState[Name], user: User): RootState[Name];
 }
 
 /** For a slice small enough to be saved whole. */
@@ -25,4 +31,21 @@ export function wholeShelf<Name extends keyof RootState>(
     join: (parts) => parts.all,
     decode: (saved) => schema.parse(saved),
   };
+}
+
+export function adoptGuest(
+  shelves: Shelf[],
+  account: Partial<RootState>,
+  guest: Partial<RootState>,
+  user: User,
+): Partial<RootState> {
+  return Object.fromEntries(
+    shelves.map((shelf) => {
+      const [own, guests] = [account[shelf.name], guest[shelf.name]];
+      return [
+        shelf.name,
+        shelf.adopt && guests !== undefined ? shelf.adopt(own, guests, user) : (own ?? guests),
+      ];
+    }),
+  );
 }

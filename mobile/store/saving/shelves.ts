@@ -1,6 +1,8 @@
-import { countrySchema, titleSchema } from '@reelbout/core';
+import { titleSchema } from '@reelbout/core';
 import * as z from 'zod';
 import { marksShelf } from './marksShelf';
+import { preferencesShelf } from './preferencesShelf';
+import { sessionShelf } from './sessionShelf';
 import { wholeShelf, type Shelf } from './shelf';
 import { votesShelf } from './votesShelf';
 
@@ -8,9 +10,12 @@ import { votesShelf } from './votesShelf';
 export const OWNER_SHELVES: Shelf[] = [
   marksShelf,
   votesShelf,
-  wholeShelf('preferences', z.object({ country: countrySchema.nullable(), services: z.array(z.string()) })),
+  preferencesShelf,
   wholeShelf('recentTitles', z.array(titleSchema)),
 ];
 
 /** Saved once for the device, whoever uses it. */
-export const DEVICE_SHELVES: Shelf[] = [wholeShelf('onboarding', z.object({ finished: z.boolean() }))];
+export const DEVICE_SHELVES: Shelf[] = [
+  sessionShelf,
+  wholeShelf('onboarding', z.object({ finished: z.boolean() })),
+];

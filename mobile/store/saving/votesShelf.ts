@@ -1,6 +1,6 @@
 import { VOTE_RESULTS } from '@reelbout/core';
 import * as z from 'zod';
-import type { SavedVote } from '../slices/votes';
+import { mergeVotes, withoutRepeats, type SavedVote } from '../votePages';
 import type { Shelf } from './shelf';
 
 const RESULT_BITS = 3;
@@ -67,9 +67,10 @@ export const votesShelf: Shelf<'votes', SavedVote[]> = {
   split: ({ pages }) => Object.fromEntries(Object.entries(pages).filter(([, page]) => page.length > 0)),
   join(parts) {
     const length = Math.max(...Object.keys(parts).map(Number)) + 1;
-    return { pages: Array.from({ length }, (_, page) => parts[page] ?? []), revision: 0 };
+    return { pages: withoutRepeats(Array.from({ length }, (_, page) => parts[page] ?? [])), revision: 0 };
   },
   encode: encodePage,
   decode: decodePage,
-  merge: (older, newer) => [...new Map([...older, ...newer].map((vote) => [vote.id, vote])).values()],
+  merge: (older, newer) => [...older, ...newer],
+  adopt: (own, guest) => ({ pages: mergeVotes(own?.pages ?? [], guest.pages.flat()).pages, revision: 0 }),
 };

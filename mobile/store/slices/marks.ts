@@ -1,17 +1,12 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { summaryOf, type Title, type TitleStatus } from '@reelbout/core';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { compareEdits, summaryOf, type StatusEdit, type Title, type TitleStatus } from '@reelbout/core';
 import type { AppThunk } from '../types';
 import { titlesReceived } from './recentTitles';
 
 const BUCKET_COUNT = 61;
 const SUMMARY_FRESH_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** What the user has said about a title, with the summary that draws it offline. */
-export interface Mark {
-  title: Title;
-  status: TitleStatus;
-  /** In milliseconds. Between devices, the later one wins. */
-  updatedAt: number;
+export interface Mark extends StatusEdit {
   /** Whether the server has acknowledged this very edit. */
   synced: boolean;
 }
@@ -49,6 +44,21 @@ export const marksSlice = createSlice({
     marksWritten(state, { payload }: PayloadAction<Mark[]>) {
       for (const mark of payload) putMark(state, mark);
     },
+    /** Takes in marks from the server or from the guest. The newer edit of each title stands. */
+    marksMerged(state, { payload }: PayloadAction<Mark[]>) {
+      const before = original(state) as MarksState;
+      for (const mark of payload) {
+        const own = findMark(before, mark.title.id);
+        if (!own || compareEdits(mark, own) > 0) putMark(state, mark);
+      }
+    },
+    /** Takes the edits as they were sent, so a title that was edited again meanwhile stays unsent. */
+    marksAcknowledged(state, { payload }: PayloadAction<StatusEdit[]>) {
+      for (const sent of payload) {
+        const own = findMark(state, sent.title.id);
+        if (own && compareEdits(sent, own) === 0) own.synced = true;
+      }
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(titlesReceived, (state, { payload }) => {
@@ -69,6 +79,7 @@ export const marksSlice = createSlice({
 });
 
 const { marksWritten } = marksSlice.actions;
+export const { marksAcknowledged, marksMerged } = marksSlice.actions;
 export const { selectMark, selectStatus, selectMarks } = marksSlice.selectors;
 
 export const selectSeenTitles = createSelector([selectMarks], (marks) =>

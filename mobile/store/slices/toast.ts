@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { savedDataOpened } from './saving';
 
 export interface Toast {
   text: string;
@@ -13,6 +14,8 @@ export const toastSlice = createSlice({
     showToast: (_state, { payload }: PayloadAction<Toast>) => payload,
     hideToast: () => null,
   },
+  // A toast's action, such as Undo, must not act on the next owner's data.
+  extraReducers: (builder) => builder.addCase(savedDataOpened, () => null),
 });
 
 export const { showToast, hideToast } = toastSlice.actions;

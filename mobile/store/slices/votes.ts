@@ -2,39 +2,59 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Pair, Vote, VoteResult } from '@reelbout/core';
 import { v4 as uuid } from 'uuid';
 import type { AppThunk } from '../types';
-
-const VOTES_PER_PAGE = 200;
-
-export interface SavedVote extends Vote {
-  /** A vote that was taken back stays, so that other devices learn of it. */
-  retracted: boolean;
-  /** Whether the server has acknowledged the vote as it now stands. */
-  synced: boolean;
-}
+import { unsentIn } from '../unsent';
+import {
+  advancePage,
+  appendVotes,
+  mergeVotes,
+  plainVote,
+  votesById,
+  type SavedVote,
+  type VotePages,
+} from '../votePages';
 
 interface VotesState {
-  /** Oldest first. A new vote copies and saves only the last page. */
-  pages: SavedVote[][];
+  pages: VotePages;
   /** Rises when the votes that count change, which calls for a refit. */
   revision: number;
 }
 
 const initialState: VotesState = { pages: [], revision: 0 };
 
+const asNew = (vote: Vote): SavedVote => ({ ...plainVote(vote), retracted: false, synced: false });
+
+// Reducers read outside the draft, which would wrap every vote that they passed.
+const undrafted = (state: VotesState): VotesState => original(state) as VotesState;
+
+function withVotes(state: VotesState, votes: SavedVote[]): VotesState {
+  if (votes.length === 0) return state;
+  const { pages, recount } = mergeVotes(state.pages, votes);
+  return { pages, revision: state.revision + Number(recount) };
+}
+
 export const votesSlice = createSlice({
   name: 'votes',
   initialState,
   reducers: {
-    voteCast(state, { payload }: PayloadAction<Vote>) {
-      const vote = { ...payload, retracted: false, synced: false };
-      const lastPage = state.pages.at(-1);
-      if (lastPage && lastPage.length < VOTES_PER_PAGE) lastPage.push(vote);
-      else state.pages.push([vote]);
-      state.revision += 1;
+    voteCast: (state, { payload }: PayloadAction<Vote>) => ({
+      pages: appendVotes(undrafted(state).pages, [asNew(payload)]),
+      revision: state.revision + 1,
+    }),
+    /** Adds the votes whose ids are new. One that was taken back here stays so. */
+    importVotes: (state, { payload }: PayloadAction<Vote[]>) =>
+      withVotes(undrafted(state), payload.filter((vote) => !vote.listId).map(asNew)),
+    votesPulled: (state, { payload }: PayloadAction<SavedVote[]>) => withVotes(undrafted(state), payload),
+    /** Takes the votes as they were sent, so one that was taken back meanwhile stays unsent. */
+    votesAcknowledged(state, { payload }: PayloadAction<SavedVote[]>) {
+      const { pages, revision } = undrafted(state);
+      const sent = votesById(payload.map((vote) => ({ ...vote, synced: true })));
+      return {
+        pages: pages.map((page) => (unsentIn(page).length > 0 ? advancePage(page, sent) : page)),
+        revision,
+      };
     },
     voteRetracted(state, { payload: voteId }: PayloadAction<string>) {
-      // Searched outside the draft, which would wrap every vote that it passed.
-      const { pages } = original(state) as VotesState;
+      const { pages } = undrafted(state);
       for (let page = pages.length - 1; page >= 0; page--) {
         const index = pages[page].findIndex((vote) => vote.id === voteId && !vote.retracted);
         if (index < 0) continue;
@@ -49,10 +69,10 @@ export const votesSlice = createSlice({
   },
 });
 
-export const { voteCast, voteRetracted } = votesSlice.actions;
+export const { importVotes, voteCast, voteRetracted, votesAcknowledged, votesPulled } = votesSlice.actions;
 export const { selectLastVote } = votesSlice.selectors;
 
-export function* standingVotes(pages: SavedVote[][]): Generator<Vote> {
+export function* standingVotes(pages: VotePages): Generator<Vote> {
   for (const page of pages) for (const vote of page) if (!vote.retracted) yield vote;
 }
 

@@ -26,9 +26,22 @@ export function memoryStorage() {
   return storage;
 }
 
+/** Kept in the same storage, so that it outlives a restart and fails along with it. */
+function vaultIn(storage) {
+  return { read: () => storage.getItem('keychain'), write: (text) => storage.multiSet([['keychain', text]]) };
+}
+
 /** Starts the app's real store, as a launch does. */
 export async function launch(storage = memoryStorage(), services = {}) {
-  const store = createAppStore({ serverUrl: '', storage, now: Date.now, country: 'US', ...services });
+  const store = createAppStore({
+    serverUrl: '',
+    storage,
+    tokenVault: vaultIn(storage),
+    timeZone: () => 'UTC',
+    now: Date.now,
+    country: 'US',
+    ...services,
+  });
   await store.tools.saver.open();
   return store;
 }

@@ -9,6 +9,13 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+  };
+});
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
