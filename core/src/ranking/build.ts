@@ -30,7 +30,7 @@ export function* buildCanonInSteps(
   const slots = new Map(ids.map((id, slot) => [id, slot]));
   yield;
   const tally = yield* tallyVotes(slots, votes, listId);
-  const { strengths, information } = yield* fitStrengths(tally);
+  const { strengths, information, dispersion } = yield* fitStrengths(tally);
   const scores = displayScores(strengths);
   yield;
   const entries = ids.map((titleId, slot): CanonEntry => ({
@@ -50,6 +50,6 @@ export function* buildCanonInSteps(
   yield;
   entries.sort(bestFirst);
   yield;
-  const { low, ...fitted } = tally.pairs;
-  return { ...numberEntries(entries, ids.length), slots, meetings: { fitted, since: new Map() } };
+  const { low, lowHalves, ...fitted } = tally.pairs;
+  return { ...numberEntries(entries, ids.length), slots, meetings: { fitted, since: new Map() }, dispersion };
 }

@@ -34,6 +34,8 @@ export interface Canon {
   /** Each slot's index in `entries`. */
   positions: Int32Array;
   meetings: Meetings;
+  /** How far votes stray from the scores, where 1 is what the model expects. Steady voters are lower. */
+  dispersion: number;
 }
 
 export const EMPTY_CANON: Canon = Object.freeze({
@@ -41,6 +43,7 @@ export const EMPTY_CANON: Canon = Object.freeze({
   slots: new Map(),
   positions: new Int32Array(0),
   meetings: NO_MEETINGS,
+  dispersion: 1,
 });
 
 export function findEntry(canon: Canon, titleId: string): CanonEntry | undefined {

@@ -1,7 +1,17 @@
 import type { TypeFilter } from '../titles/title';
 import type { Canon, CanonEntry } from './canon';
 import { timesMet } from './meetings';
-import type { Pair, PairRule } from './reasons';
+
+export type PairRule = 'neighbors' | 'genre' | 'random';
+
+export interface Pair {
+  leftId: string;
+  rightId: string;
+  rule: PairRule;
+  reason: string;
+  /** On a pair chosen to settle a top ten: which one. */
+  settles?: TypeFilter;
+}
 
 export interface PairOptions {
   /** The pair shown last, which is never chosen again straight away. */
@@ -9,18 +19,19 @@ export interface PairOptions {
   /** Gives numbers in [0, 1). */
   random: () => number;
   type?: TypeFilter;
+  /** True while `previous` still awaits its vote. Its titles are about to move, so others are preferred. */
+  ahead?: boolean;
 }
 
 export type Couple = readonly [CanonEntry, CanonEntry];
 
-export interface Contest {
+interface Contest {
   offer: (a: CanonEntry, b: CanonEntry, gain: number) => void;
-  best: Couple | null;
-  /** A gain at or under this cannot win. */
-  bar: number;
+  winner: () => Couple | null;
 }
 
 const REPEAT_PENALTY = 4;
+const AWAITED_PENALTY = 4;
 /** Chance takes up to this share off each gain, so that skipping does not circle between two pairs. */
 const JITTER = 0.2;
 
@@ -32,21 +43,22 @@ export function isPrevious(a: CanonEntry, b: CanonEntry, previous: PairOptions['
 }
 
 /** Keeps the most useful of the couples offered to it, marking down those that have met before. */
-export function openContest(canon: Canon, { previous, random }: PairOptions): Contest {
-  const contest: Contest = {
-    best: null,
-    bar: -1,
+export function openContest(canon: Canon, { previous, random, ahead }: PairOptions): Contest {
+  const awaited = ahead && previous ? [previous.leftId, previous.rightId] : [];
+  let best: Couple | null = null;
+  let bestWorth = -1;
+  return {
+    winner: () => best,
     offer(a, b, gain) {
-      if (gain <= contest.bar || a === b || isPrevious(a, b, previous)) return;
-      const jittered = gain * (1 - JITTER * random());
-      if (jittered <= contest.bar) return;
-      const worth = jittered / (1 + REPEAT_PENALTY * timesMet(canon.meetings, a.slot, b.slot));
-      if (worth <= contest.bar) return;
-      contest.bar = worth;
-      contest.best = [a, b];
+      if (gain <= bestWorth || isPrevious(a, b, previous)) return;
+      let penalty = 1 + REPEAT_PENALTY * timesMet(canon.meetings, a.slot, b.slot);
+      if (awaited.includes(a.titleId) || awaited.includes(b.titleId)) penalty += AWAITED_PENALTY;
+      const worth = (gain * (1 - JITTER * random())) / penalty;
+      if (worth <= bestWorth) return;
+      bestWorth = worth;
+      best = [a, b];
     },
   };
-  return contest;
 }
 
 export function onRandomSides([a, b]: Couple, rule: PairRule, reason: string, random: () => number): Pair {

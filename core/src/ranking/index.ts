@@ -1,12 +1,14 @@
 export { buildCanon, buildCanonInSteps } from './build';
 export { CANON_SIZE, EMPTY_CANON, findEntry, TIERS, topOfCanon } from './canon';
 export type { Canon, CanonEntry, Tier } from './canon';
-export type { PairOptions } from './contest';
+export type { Pair, PairOptions, PairRule } from './contest';
+export { explainRank, likelyRankRange, type Bout, type RankExplanation, type RankRange } from './explain';
 export { applyEloStep, withSeenTitles } from './instant';
 export { MIN_TITLES_FOR_TIERS } from './order';
 export { choosePair, choosePairFor } from './pairs';
-export { reasonHolds, type Pair, type PairRule } from './reasons';
+export { reasonHolds } from './reasons';
 export { AVERAGE_SCORE } from './scores';
 export { runInSlices, runToEnd, type SliceOptions, type Steps } from './steps';
 export type { CountedVote } from './tally';
+export { chooseTopTenPair, topTenProgress, type TopTenProgress } from './topTen';
 export * from './vote';

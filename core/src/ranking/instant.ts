@@ -3,10 +3,10 @@ import { findEntry, type Canon, type CanonEntry } from './canon';
 import { timesMet, withMeeting } from './meetings';
 import { bestFirst, numberEntries, unvotedEntry } from './order';
 import { confidenceOf, winChance } from './scores';
-import type { Vote, VoteResult } from './vote';
+import { leftPoints } from './tally';
+import type { Vote } from './vote';
 
 const ELO_K = 32;
-const LEFT_POINTS: Record<VoteResult, number> = { left: 1, draw: 0.5, right: 0 };
 
 /** Shows a vote at once, until the refit replaces it. A vote on a title outside the canon changes nothing. */
 export function applyEloStep(canon: Canon, vote: Pick<Vote, 'leftId' | 'rightId' | 'result'>): Canon {
@@ -15,15 +15,15 @@ export function applyEloStep(canon: Canon, vote: Pick<Vote, 'leftId' | 'rightId'
   if (!left || !right || left === right) return canon;
 
   const firstMeeting = timesMet(canon.meetings, left.slot, right.slot) === 0;
-  const points = LEFT_POINTS[vote.result];
+  const points = leftPoints(vote.result);
   const sorted = canon.entries.slice();
   sorted.splice(Math.max(left.rank, right.rank) - 1, 1);
   sorted.splice(Math.min(left.rank, right.rank) - 1, 1);
   insertInOrder(sorted, afterVote(left, right, points, firstMeeting));
   insertInOrder(sorted, afterVote(right, left, 1 - points, firstMeeting));
   return {
+    ...canon,
     ...numberEntries(sorted, canon.positions.length),
-    slots: canon.slots,
     meetings: withMeeting(canon.meetings, left.slot, right.slot),
   };
 }
@@ -43,7 +43,7 @@ export function withSeenTitles(canon: Canon, seenTitles: readonly Title[]): Cano
   }
   const sorted = kept.filter((entry) => entry !== undefined);
   for (const entry of added.sort(bestFirst)) insertInOrder(sorted, entry);
-  return { ...numberEntries(sorted, slotCount), slots, meetings: canon.meetings };
+  return { ...canon, ...numberEntries(sorted, slotCount), slots };
 }
 
 function afterVote(

@@ -2,7 +2,7 @@ import type { PairTable } from './tally';
 
 /** How often slots have met: as of the last fit, and since. A tap copies only the second, small part. */
 export interface Meetings {
-  fitted: Omit<PairTable, 'low'>;
+  fitted: Pick<PairTable, 'high' | 'votes' | 'starts'>;
   since: ReadonlyMap<number, number>;
 }
 

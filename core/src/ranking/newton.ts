@@ -1,64 +1,16 @@
 import type { Steps } from './steps';
-import { overPairs, type PairTable } from './tally';
-
-/** The log-likelihood's first and second derivatives in log strength. */
-export interface Slope {
-  gradient: Float64Array;
-  /** Each title's Fisher information, the virtual draw's included. */
-  information: Float64Array;
-  pairInformation: Float64Array;
-}
+import { overPairs, type Workspace } from './workspace';
 
 const MAX_SOLVER_PASSES = 50;
 /** The share of the squared residual that a rough solution may leave. */
 const ROUGHNESS = 0.01;
 
-export function emptySlope(size: number, pairs: PairTable): Slope {
-  return {
-    gradient: new Float64Array(size),
-    information: new Float64Array(size),
-    pairInformation: new Float64Array(pairs.votes.length),
-  };
-}
-
-/** Writes the derivatives at `strengths` into `slope`. */
-export function* measureSlope(
-  slope: Slope,
-  strengths: Float64Array,
-  points: Float64Array,
-  pairs: PairTable,
-): Steps<void> {
-  for (let slot = 0; slot < strengths.length; slot++) {
-    const chance = strengths[slot] / (strengths[slot] + 1);
-    slope.gradient[slot] = points[slot] - chance;
-    slope.information[slot] = chance * (1 - chance);
-  }
-  yield* overPairs(pairs, (from, to) => {
-    const { gradient, information, pairInformation } = slope;
-    const { low, high, votes } = pairs;
-    for (let pair = from; pair < to; pair++) {
-      const a = low[pair];
-      const b = high[pair];
-      const chance = strengths[a] / (strengths[a] + strengths[b]);
-      const expected = votes[pair] * chance;
-      const weight = expected * (1 - chance);
-      gradient[a] -= expected;
-      gradient[b] -= votes[pair] - expected;
-      information[a] += weight;
-      information[b] += weight;
-      pairInformation[pair] = weight;
-    }
-  });
-}
-
-/** Newton's step in log strength, solved roughly by diagonally preconditioned conjugate gradients. */
-export function* newtonStep(slope: Slope, pairs: PairTable): Steps<Float64Array> {
-  const { gradient, information, pairInformation } = slope;
-  const size = gradient.length;
-  const step = new Float64Array(size);
-  const direction = new Float64Array(size);
-  const product = new Float64Array(size);
-  const residual = gradient.slice();
+/** Sets `step` to Newton's, solved roughly by diagonally preconditioned conjugate gradients. */
+export function* planNewtonStep(work: Workspace): Steps<void> {
+  yield* measureDerivatives(work);
+  const { size, gradient: residual, information, step } = work;
+  const [direction, product] = work.scratch;
+  step.fill(0);
   let error = 0;
   for (let slot = 0; slot < size; slot++) error += (residual[slot] * residual[slot]) / information[slot];
   const goal = error * ROUGHNESS;
@@ -68,9 +20,7 @@ export function* newtonStep(slope: Slope, pairs: PairTable): Steps<Float64Array>
       direction[slot] = residual[slot] / information[slot] + momentum * direction[slot];
       product[slot] = information[slot] * direction[slot];
     }
-    yield* overPairs(pairs, (from, to) =>
-      subtractPairs(product, direction, pairInformation, pairs, from, to),
-    );
+    yield* overPairs(work, multiplyByPairs);
     let curvature = 0;
     for (let slot = 0; slot < size; slot++) curvature += direction[slot] * product[slot];
     const length = error / curvature;
@@ -83,21 +33,43 @@ export function* newtonStep(slope: Slope, pairs: PairTable): Steps<Float64Array>
     momentum = nextError / error;
     error = nextError;
   }
-  return step;
 }
 
-function subtractPairs(
-  product: Float64Array,
-  direction: Float64Array,
-  weights: Float64Array,
-  { low, high }: PairTable,
-  from: number,
-  to: number,
-): void {
+function* measureDerivatives(work: Workspace): Steps<void> {
+  const { size, strengths, points, gradient, information } = work;
+  for (let slot = 0; slot < size; slot++) {
+    const chance = strengths[slot] / (strengths[slot] + 1);
+    gradient[slot] = points[slot] - chance;
+    information[slot] = chance * (1 - chance);
+  }
+  yield* overPairs(work, addPairDerivatives);
+}
+
+function addPairDerivatives(work: Workspace, from: number, to: number): void {
+  const { strengths, gradient, information, pairInformation } = work;
+  const { low, high, votes } = work.pairs;
   for (let pair = from; pair < to; pair++) {
     const a = low[pair];
     const b = high[pair];
-    const weight = weights[pair];
+    const chance = strengths[a] / (strengths[a] + strengths[b]);
+    const expected = votes[pair] * chance;
+    const weight = expected * (1 - chance);
+    gradient[a] -= expected;
+    gradient[b] -= votes[pair] - expected;
+    information[a] += weight;
+    information[b] += weight;
+    pairInformation[pair] = weight;
+  }
+}
+
+/** The part of curvature × direction that lies off the diagonal. */
+function multiplyByPairs({ pairs, pairInformation, scratch }: Workspace, from: number, to: number): void {
+  const { low, high } = pairs;
+  const [direction, product] = scratch;
+  for (let pair = from; pair < to; pair++) {
+    const a = low[pair];
+    const b = high[pair];
+    const weight = pairInformation[pair];
     product[a] -= weight * direction[b];
     product[b] -= weight * direction[a];
   }

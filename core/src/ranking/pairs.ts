@@ -1,15 +1,18 @@
+import type { Title } from '../titles/title';
 import { entriesOfType, findEntry, type Canon, type CanonEntry } from './canon';
-import { isPrevious, onRandomSides, openContest, type Couple, type PairOptions } from './contest';
+import { isPrevious, onRandomSides, openContest, type Couple, type Pair, type PairOptions } from './contest';
+import { gainOf, shortlist } from './gain';
 import { timesMet } from './meetings';
-import { closenessReason, genreReason, RANDOM_REASON, type Pair } from './reasons';
-import { winChance } from './scores';
+import { closenessReason, genreReason, RANDOM_REASON, shareGenre } from './reasons';
 
 const NEIGHBOR_SHARE = 0.5;
 const GENRE_SHARE = 0.3;
-const NEIGHBOR_REACH = 3;
-const GENRE_REACH = 3;
-const TOP_ANCHORS = 40;
-const OTHER_ANCHORS = 60;
+const PARTNERS_EACH_WAY = 3;
+const MAX_DISTANCE = 25;
+const TOP_BONUS = 1.3;
+const TOP_WIDTH = 20;
+const BOTTOM_WEIGHT = 0.2;
+const BOTTOM_SHARE = 0.3;
 
 /** The next matchup: half are neighbours, three in ten share a genre, and the rest are random. */
 export function choosePair(canon: Canon, options: PairOptions): Pair | null {
@@ -19,12 +22,12 @@ export function choosePair(canon: Canon, options: PairOptions): Pair | null {
 
   const roll = random();
   if (roll < NEIGHBOR_SHARE) {
-    const couple = bestNeighbors(canon, pool, options);
+    const couple = bestNearby(canon, pool, options, () => true);
     const reason = couple && closenessReason(canon, ...couple);
     if (reason) return onRandomSides(couple, 'neighbors', reason, random);
   }
   if (roll < NEIGHBOR_SHARE + GENRE_SHARE) {
-    const couple = bestInGenre(canon, pool, options);
+    const couple = bestNearby(canon, pool, options, shareGenre);
     const reason = couple && genreReason(couple[0].title, couple[1].title);
     if (reason) return onRandomSides(couple, 'genre', reason, random);
   }
@@ -50,59 +53,35 @@ export function choosePairFor(canon: Canon, titleId: string, options: PairOption
   return onRandomSides([entry, best], 'neighbors', reason, options.random);
 }
 
-function doubtAbout(entry: CanonEntry): number {
-  return 1 / (entry.information + 0.25);
+/** Doubt matters most at the top, and least at the very bottom. */
+function weightAt(position: number, size: number): number {
+  const depth = position / TOP_WIDTH;
+  const base = Math.min(1, BOTTOM_WEIGHT + (size - position) / (size * BOTTOM_SHARE));
+  return base + TOP_BONUS / (1 + depth * depth * depth * depth);
 }
 
-function weightAt(position: number): number {
-  return 1 + 1 / (1 + (position / 20) ** 4);
-}
-
-/** How much a vote is expected to reduce the doubt about two titles, counting the top for more. */
-function gainOf(pool: CanonEntry[], i: number, j: number): number {
-  const chance = winChance(pool[i].displayScore, pool[j].displayScore);
-  const information = chance * (1 - chance);
-  const a = doubtAbout(pool[i]);
-  const b = doubtAbout(pool[j]);
-  return (information * (weightAt(i) * a * a + weightAt(j) * b * b)) / (1 + information * (a + b));
-}
-
-/** The positions to build pairs around: the top, and the least known title in each stretch of the rest. */
-function anchorsIn(pool: CanonEntry[]): number[] {
-  const stretch = Math.ceil((pool.length - TOP_ANCHORS) / OTHER_ANCHORS);
-  const anchors: number[] = [];
-  for (let position = 0; position < pool.length;) {
-    const end = Math.min(pool.length, position + (position < TOP_ANCHORS ? 1 : stretch));
-    let anchor = position;
-    for (; position < end; position++) {
-      if (pool[position].information < pool[anchor].information) anchor = position;
-    }
-    anchors.push(anchor);
-  }
-  return anchors;
-}
-
-function bestNeighbors(canon: Canon, pool: CanonEntry[], options: PairOptions): Couple | null {
+/** The most useful couple of a shortlisted title and one of the nearest that `qualify` above or below it. */
+function bestNearby(
+  canon: Canon,
+  pool: CanonEntry[],
+  options: PairOptions,
+  qualify: (a: Title, b: Title) => boolean,
+): Couple | null {
   const contest = openContest(canon, options);
-  for (const i of anchorsIn(pool)) {
-    const last = Math.min(pool.length - 1, i + NEIGHBOR_REACH);
-    for (let j = Math.max(0, i - NEIGHBOR_REACH); j <= last; j++)
-      contest.offer(pool[i], pool[j], gainOf(pool, i, j));
-  }
-  return contest.best;
-}
-
-function bestInGenre(canon: Canon, pool: CanonEntry[], options: PairOptions): Couple | null {
-  const contest = openContest(canon, options);
-  for (const i of anchorsIn(pool)) {
-    const { genres } = pool[i].title;
-    for (let j = i + 1, found = 0; j < Math.min(pool.length, i + 100) && found < GENRE_REACH; j++) {
-      if (!pool[j].title.genres.some((genre) => genres.includes(genre))) continue;
-      found++;
-      contest.offer(pool[i], pool[j], gainOf(pool, i, j));
+  for (const position of shortlist(pool.length, (at) => -pool[at].information)) {
+    const entry = pool[position];
+    const weight = weightAt(position, pool.length);
+    for (let direction = -1; direction <= 1; direction += 2) {
+      for (let distance = 1, found = 0; distance <= MAX_DISTANCE && found < PARTNERS_EACH_WAY; distance++) {
+        const at = position + direction * distance;
+        if (at < 0 || at >= pool.length) break;
+        if (!qualify(entry.title, pool[at].title)) continue;
+        found++;
+        contest.offer(entry, pool[at], gainOf(entry, weight, pool[at], weightAt(at, pool.length)));
+      }
     }
   }
-  return contest.best;
+  return contest.winner();
 }
 
 /** Uniform over every pair but the previous one. */

@@ -1,15 +1,8 @@
 import { comparableGenres, GENRES } from '../titles/genres';
 import type { Title, TitleType } from '../titles/title';
 import { findEntry, type Canon, type CanonEntry } from './canon';
-
-export type PairRule = 'neighbors' | 'genre' | 'random';
-
-export interface Pair {
-  leftId: string;
-  rightId: string;
-  rule: PairRule;
-  reason: string;
-}
+import type { Pair } from './contest';
+import { canChangeTopTen } from './topTen';
 
 /** The most places apart that two titles can be and still be called close. */
 const CLOSE_PLACES = 5;
@@ -21,12 +14,17 @@ const CLOSE_IN_TYPE_REASONS: Record<TitleType, string> = {
   tv: 'Close in your TV ranking',
 };
 
-/** TMDB's double TV genres promise only one of their halves. */
-const EITHER_GENRES: Readonly<Record<number, string | undefined>> = {
+/** TMDB's double TV genres promise only one of their halves, and so take in the films of either. */
+const DOUBLE_GENRE_PLURALS: Readonly<Record<number, string | undefined>> = {
   10759: 'action or adventure stories',
   10765: 'sci-fi or fantasy stories',
   10768: 'stories of war or politics',
 };
+const DOUBLE_GENRE_OF_HALF: Readonly<Record<number, number | undefined>> = Object.fromEntries(
+  Object.keys(DOUBLE_GENRE_PLURALS)
+    .map(Number)
+    .flatMap((double) => comparableGenres([double]).map((half) => [half, double])),
+);
 
 /** Null unless the two are close in the whole canon or among the titles of their type. */
 export function closenessReason(canon: Canon, a: CanonEntry, b: CanonEntry): string | null {
@@ -41,20 +39,26 @@ function closeInType({ entries }: Canon, a: CanonEntry, b: CanonEntry): boolean 
   return between.filter((entry) => entry.title.type === type).length <= CLOSE_PLACES;
 }
 
-/** A double TV genre also covers the films of either half. */
-function covers(genre: number, other: Title): boolean {
-  return (
-    other.genres.includes(genre) ||
-    (genre in EITHER_GENRES && comparableGenres([genre]).some((half) => other.genres.includes(half)))
-  );
+/** The genre that two tags both fall under, if any. */
+function commonGenre(a: number, b: number): number | undefined {
+  if (a === b || DOUBLE_GENRE_OF_HALF[b] === a) return a;
+  return DOUBLE_GENRE_OF_HALF[a] === b ? b : undefined;
+}
+
+/** Plain loops, since choosing one pair asks this of thousands. */
+export function shareGenre({ genres: ours }: Title, { genres: theirs }: Title): boolean {
+  for (let i = 0; i < ours.length; i++) {
+    for (let j = 0; j < theirs.length; j++) if (commonGenre(ours[i], theirs[j]) !== undefined) return true;
+  }
+  return false;
 }
 
 /** Null unless the two share a genre. It reads the same with the titles swapped. */
 export function genreReason(a: Title, b: Title): string | null {
   if (a.id > b.id) return genreReason(b, a);
-  const shared = [...a.genres.filter((id) => covers(id, b)), ...b.genres.filter((id) => covers(id, a))];
+  const shared = a.genres.flatMap((ours) => b.genres.flatMap((theirs) => commonGenre(ours, theirs) ?? []));
   if (shared.length === 0) return null;
-  const [plural] = shared.flatMap((genre) => EITHER_GENRES[genre] ?? GENRES[genre]?.plural ?? []);
+  const [plural] = shared.flatMap((genre) => DOUBLE_GENRE_PLURALS[genre] ?? GENRES[genre]?.plural ?? []);
   if (!plural) return 'Both in the same genre';
   const decade = decadeOf(a);
   return decade && decade === decadeOf(b) ? `Both ${decade}s ${plural}` : `Both ${plural}`;
@@ -69,6 +73,7 @@ export function reasonHolds(canon: Canon, pair: Pair): boolean {
   const left = findEntry(canon, pair.leftId);
   const right = findEntry(canon, pair.rightId);
   if (!left || !right) return false;
+  if (pair.settles) return canChangeTopTen(canon, pair.settles, left, right);
   if (pair.rule === 'genre') return genreReason(left.title, right.title) === pair.reason;
   if (pair.reason === CLOSE_REASON) return Math.abs(left.rank - right.rank) <= CLOSE_PLACES;
   if (pair.reason === CLOSE_IN_TYPE_REASONS[left.title.type]) return closeInType(canon, left, right);

@@ -23,6 +23,11 @@ export function winChance(score: number, opponentScore: number): number {
   return 1 / (1 + Math.exp((opponentScore - score) / POINTS_PER_LOG));
 }
 
+/** The variance of a log strength. The quarter keeps titles with hardly any votes in proportion. */
+export function varianceFrom(information: number): number {
+  return 1 / (information + 0.25);
+}
+
 export function confidenceOf(votes: number, opponents: number): number {
   return votes === 0 ? 0 : Math.min(1, votes / 10) * Math.min(1, opponents / Math.min(5, votes));
 }

@@ -1,5 +1,5 @@
 import type { Steps } from './steps';
-import type { Vote } from './vote';
+import type { Vote, VoteResult } from './vote';
 
 /** What the fit reads of a vote. */
 export type CountedVote = Pick<Vote, 'leftId' | 'rightId' | 'result' | 'listId'>;
@@ -9,6 +9,8 @@ export interface PairTable {
   low: Int32Array;
   high: Int32Array;
   votes: Int32Array;
+  /** What `low` took from those votes: 2 for a win and 1 for a draw. */
+  lowHalves: Int32Array;
   /** The pairs whose `low` is `slot` run from `starts[slot]` up to `starts[slot + 1]`. */
   starts: Int32Array;
 }
@@ -22,7 +24,20 @@ export interface Tally {
   pairs: PairTable;
 }
 
+/** The votes as linked lists, each under its higher slot. */
+interface Filing {
+  /** Each slot's last vote, and each vote's predecessor, or -1. */
+  latest: Int32Array;
+  earlier: number[];
+  /** Each vote's lower slot × 4, plus the half points that slot took. */
+  codes: number[];
+}
+
 const VOTES_PER_STEP = 4096;
+
+export function leftPoints(result: VoteResult): number {
+  return result === 'draw' ? 0.5 : Number(result === 'left');
+}
 
 export function countsIn(vote: CountedVote, listId: string | null): boolean {
   return (vote.listId ?? null) === listId;
@@ -36,7 +51,7 @@ export function* tallyVotes(
   const votes = new Int32Array(slots.size);
   const wins = new Int32Array(slots.size);
   const draws = new Int32Array(slots.size);
-  const lowsByHigh = Array.from(votes, (): number[] => []);
+  const filing: Filing = { latest: new Int32Array(slots.size).fill(-1), earlier: [], codes: [] };
   let read = 0;
   for (const vote of allVotes) {
     if (++read % VOTES_PER_STEP === 0) yield;
@@ -49,65 +64,61 @@ export function* tallyVotes(
       draws[left]++;
       draws[right]++;
     } else wins[vote.result === 'left' ? left : right]++;
-    if (left < right) lowsByHigh[right].push(left);
-    else lowsByHigh[left].push(right);
+    const leftHalves = 2 * leftPoints(vote.result);
+    const high = left < right ? right : left;
+    filing.earlier.push(filing.latest[high]);
+    filing.latest[high] = filing.codes.length;
+    filing.codes.push(left < right ? (left << 2) | leftHalves : (right << 2) | (2 - leftHalves));
   }
-  return { votes, wins, draws, ...(yield* tablePairs(lowsByHigh)) };
+  return { votes, wins, draws, ...(yield* tablePairs(filing)) };
 }
 
 /** A counting sort: unlike `Array.sort`, it can pause. */
-function* tablePairs(lowsByHigh: number[][]): Steps<Pick<Tally, 'opponents' | 'pairs'>> {
-  const size = lowsByHigh.length;
+function* tablePairs({ latest, earlier, codes }: Filing): Steps<Pick<Tally, 'opponents' | 'pairs'>> {
+  const size = latest.length;
   const opponents = new Int32Array(size);
   const starts = new Int32Array(size + 1);
   const lastHigh = new Int32Array(size);
-  yield* eachRow(lowsByHigh, (lows, high) => {
-    for (const low of lows) {
+  yield* overSlots(size, (high) => {
+    let read = 0;
+    for (let vote = latest[high]; vote >= 0; vote = earlier[vote], read++) {
+      const low = codes[vote] >> 2;
       if (lastHigh[low] === high) continue;
       lastHigh[low] = high;
       starts[low + 1]++;
       opponents[low]++;
       opponents[high]++;
     }
+    return read;
   });
   for (let slot = 0; slot < size; slot++) starts[slot + 1] += starts[slot];
 
   const column = (): Int32Array => new Int32Array(starts[size]);
-  const pairs = { low: column(), high: column(), votes: column(), starts };
+  const pairs = { low: column(), high: column(), votes: column(), lowHalves: column(), starts };
   const ends = starts.slice();
   lastHigh.fill(0);
-  yield* eachRow(lowsByHigh, (lows, high) => {
-    for (const low of lows) {
-      if (lastHigh[low] !== high) {
-        lastHigh[low] = high;
-        pairs.low[ends[low]] = low;
-        pairs.high[ends[low]++] = high;
-      }
-      pairs.votes[ends[low] - 1]++;
+  yield* overSlots(size, (high) => {
+    let read = 0;
+    for (let vote = latest[high]; vote >= 0; vote = earlier[vote], read++) {
+      const low = codes[vote] >> 2;
+      const pair = lastHigh[low] === high ? ends[low] - 1 : ends[low]++;
+      lastHigh[low] = high;
+      pairs.low[pair] = low;
+      pairs.high[pair] = high;
+      pairs.votes[pair]++;
+      pairs.lowHalves[pair] += codes[vote] & 3;
     }
+    return read;
   });
   return { opponents, pairs };
 }
 
-function* eachRow(rows: number[][], visit: (row: number[], index: number) => void): Steps<void> {
-  let sincePause = 0;
-  for (let index = 0; index < rows.length; index++) {
-    visit(rows[index], index);
-    sincePause += rows[index].length;
-    if (sincePause >= VOTES_PER_STEP) {
-      sincePause = 0;
-      yield;
-    }
-  }
-}
-
-const PAIRS_PER_STEP = 8192;
-
-/** One pass over the pairs, a stretch at a time. */
-export function* overPairs(pairs: PairTable, work: (from: number, to: number) => void): Steps<void> {
-  const { length } = pairs.votes;
-  for (let from = 0; from < length; from += PAIRS_PER_STEP) {
-    work(from, Math.min(length, from + PAIRS_PER_STEP));
+/** `visit` returns how many votes it read. */
+function* overSlots(size: number, visit: (slot: number) => number): Steps<void> {
+  for (let slot = 0, read = 0; slot < size; slot++) {
+    read += visit(slot);
+    if (read < VOTES_PER_STEP) continue;
+    read = 0;
     yield;
   }
 }
