@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './api';
+export * from './discover';
 export * from './ranking';
 export * from './sync';
 export * from './titles';

@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Recoverable } from '../components/shell/Recoverable';
 import { colors } from '../constants/theme';
 import { useAppSelector, useServices } from '../store/hooks';
+import { discoverScreens } from './discover/screens';
 import { historyScreens } from './history/screens';
 import { WelcomeScreen } from './onboarding/WelcomeScreen';
 import { rankingScreens } from './ranking/screens';
@@ -22,6 +23,7 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Welcome: { screen: WelcomeScreen, if: useIsNewcomer, linking: 'welcome' },
     Tabs,
+    ...discoverScreens,
     ...historyScreens,
     ...rankingScreens,
     ...titleScreens,

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { discoverFeature } from './discover/feature';
 import { healthFeature } from './health/feature';
 import type { MailService } from './mail/mailService';
 import { mediaFeature } from './media/feature';
@@ -26,6 +27,7 @@ export function createFeatures(context: Context, services: ServerServices): Feat
     }),
     mediaFeature(context),
     titlesFeature(context, catalog),
+    discoverFeature(catalog),
     watchFeature(catalog),
   ];
 }

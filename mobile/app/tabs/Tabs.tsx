@@ -3,6 +3,7 @@ import { Recoverable } from '../../components/shell/Recoverable';
 import { Icon, type IconName } from '../../components/ui';
 import { colors, fonts } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
+import { DiscoverScreen } from './DiscoverScreen';
 import { RankScreen } from './RankScreen';
 
 const withIcon = (filled: IconName, outlined: IconName): BottomTabNavigationOptions => ({
@@ -30,5 +31,10 @@ export const Tabs = createBottomTabNavigator({
   screenLayout: ({ children }) => <Recoverable>{children}</Recoverable>,
   screens: {
     Rank: { screen: RankScreen, linking: 'rank', options: withIcon('podium', 'podium-outline') },
+    Discover: {
+      screen: DiscoverScreen,
+      linking: 'discover',
+      options: withIcon('compass', 'compass-outline'),
+    },
   },
 });

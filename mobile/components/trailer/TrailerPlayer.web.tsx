@@ -1,9 +1,18 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { REPORTED_EVENTS, usePlayerReports } from './usePlayerReports';
 import { PLAYER_API_URL, playerOptions, type TrailerPlayerProps } from './youtube';
 
+/** Until it is ready, a player can only be destroyed. */
+interface Player {
+  destroy(): void;
+  mute?(): void;
+  unMute?(): void;
+  isMuted?(): boolean;
+  playVideo?(): void;
+}
+
 interface PlayerApi {
-  Player: new (element: HTMLElement, options: object) => { destroy(): void };
-  PlayerState: { ENDED: number };
+  Player: new (element: HTMLElement, options: object) => Player;
 }
 
 let loadingApi: Promise<PlayerApi> | undefined;
@@ -21,33 +30,50 @@ function loadPlayerApi(): Promise<PlayerApi> {
   }));
 }
 
+/** Until the user has touched the page, a browser autoplays only without sound. */
+function playSilently({ target }: { target: Required<Player> }): void {
+  if (target.isMuted()) return;
+  target.mute();
+  target.playVideo();
+}
+
 export function TrailerPlayer({ youtubeKey, muted = false, onEvent }: TrailerPlayerProps): ReactNode {
   const frame = useRef<HTMLDivElement>(null);
-  const tell = useEffectEvent(onEvent);
+  const player = useRef<Player>(undefined);
+  const report = usePlayerReports(onEvent);
+  const setSound = muted ? 'mute' : 'unMute';
+  useEffect(() => void player.current?.[setSound]?.(), [setSound]);
+
+  const options = useEffectEvent(() => playerOptions(youtubeKey, muted));
+  const onUnreachable = useEffectEvent(() => onEvent('unreachable'));
+  const onReport = useEffectEvent<typeof report>((name, data) => {
+    if (name === 'onReady') player.current?.[setSound]?.();
+    report(name, data);
+  });
 
   useEffect(() => {
     let mounted = true;
-    let player: { destroy(): void } | undefined;
     loadPlayerApi().then(
-      ({ Player, PlayerState }) => {
+      (api) => {
         if (!mounted || !frame.current) return;
-        const events = {
-          onError: () => tell('refused'),
-          onStateChange: ({ data }: { data: number }) => data === PlayerState.ENDED && tell('ended'),
-        };
+        const reports = REPORTED_EVENTS.map((name) => [
+          name,
+          ({ data }: { data: number }) => onReport(name, data),
+        ]);
         // The player replaces the element that it is given, so React must not own that one.
-        player = new Player(frame.current.appendChild(document.createElement('div')), {
-          ...playerOptions(youtubeKey, muted),
-          events,
+        player.current = new api.Player(frame.current.appendChild(document.createElement('div')), {
+          ...options(),
+          events: { ...Object.fromEntries(reports), onAutoplayBlocked: playSilently },
         });
       },
-      () => mounted && tell('unreachable'),
+      () => mounted && onUnreachable(),
     );
     return () => {
       mounted = false;
-      player?.destroy();
+      player.current?.destroy();
+      player.current = undefined;
     };
-  }, [youtubeKey, muted]);
+  }, []);
 
   return <div ref={frame} data-testid="trailer-player" style={{ position: 'absolute', inset: 0 }} />;
 }

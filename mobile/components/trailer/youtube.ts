@@ -4,6 +4,7 @@ export const PLAYER_API_URL = 'https://www.youtube.com/iframe_api';
 export type TrailerEvent = 'ended' | 'refused' | 'unreachable';
 
 export interface TrailerPlayerProps {
+  /** Read once: another video needs another React key. */
   youtubeKey: string;
   muted?: boolean;
   onEvent: (event: TrailerEvent) => void;
