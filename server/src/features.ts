@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature';
 import { discoverFeature } from './discover/feature';
 import { healthFeature } from './health/feature';
+import { historyFeature } from './history/feature';
 import type { MailService } from './mail/mailService';
 import { mediaFeature } from './media/feature';
 import type { Clock, Context, Feature } from './platform/context';
@@ -27,6 +28,7 @@ export function createFeatures(context: Context, services: ServerServices): Feat
     }),
     mediaFeature(context),
     titlesFeature(context, catalog),
+    historyFeature(context, catalog),
     discoverFeature(catalog),
     watchFeature(catalog),
   ];
