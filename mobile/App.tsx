@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { RootNavigator } from './app/RootNavigator';
+import { WatchUpkeep } from './components/deck/WatchUpkeep';
 import { Recoverable } from './components/shell/Recoverable';
 import { SavingNotice } from './components/shell/SavingNotice';
 import { StartupGate } from './components/shell/StartupGate';
@@ -24,6 +25,7 @@ export function App({ services }: { services: AppServices }): ReactNode {
             <Recoverable>
               <StartupGate>
                 <SavingNotice />
+                <WatchUpkeep />
                 <RootNavigator />
                 <ToastHost />
               </StartupGate>

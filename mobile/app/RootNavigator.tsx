@@ -11,6 +11,7 @@ import { WelcomeScreen } from './onboarding/WelcomeScreen';
 import { rankingScreens } from './ranking/screens';
 import { Tabs } from './tabs/Tabs';
 import { titleScreens } from './title/screens';
+import { watchScreens } from './watch/screens';
 
 const useIsNewcomer = (): boolean => useAppSelector((state) => !state.onboarding.finished);
 
@@ -27,6 +28,7 @@ const RootStack = createNativeStackNavigator({
     ...historyScreens,
     ...rankingScreens,
     ...titleScreens,
+    ...watchScreens,
   },
 });
 

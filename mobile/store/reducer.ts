@@ -2,6 +2,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { canonSlice } from './slices/canon';
 import { connectionSlice } from './slices/connection';
+import { deckSlice } from './slices/deck';
 import { marksSlice } from './slices/marks';
 import { onboardingSlice } from './slices/onboarding';
 import { preferencesSlice } from './slices/preferences';
@@ -10,11 +11,13 @@ import { savedDataOpened, savingSlice } from './slices/saving';
 import { sessionSlice } from './slices/session';
 import { toastSlice } from './slices/toast';
 import { votesSlice } from './slices/votes';
+import { watchFactsSlice } from './slices/watchFacts';
 
 const slices = combineSlices(
   api,
   canonSlice,
   connectionSlice,
+  deckSlice,
   marksSlice,
   onboardingSlice,
   preferencesSlice,
@@ -23,6 +26,7 @@ const slices = combineSlices(
   sessionSlice,
   toastSlice,
   votesSlice,
+  watchFactsSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;

@@ -7,3 +7,5 @@ export {
 } from './api';
 export { candidateQuery, isReleased, recommend, type Recommendation, type Viewing } from './recommend';
 export { learnTaste, tasteScore, type Taste } from './taste';
+export { isOut, providersAmong, tonightPicks } from './tonight';
+export type { TonightPick, WatchlistTitle } from './tonight';

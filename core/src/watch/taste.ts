@@ -18,6 +18,8 @@ export interface Taste {
   favourites: ReadonlyMap<string, CanonEntry>;
   /** For each genre, the share of the favourites that have it. */
   favouriteGenres: ReadonlyMap<number, number>;
+  /** For each genre, the best S or A title that has it as its main one. */
+  genreChampions: ReadonlyMap<number, CanonEntry>;
   /** How much higher than the crowd the user ranks a genre or a decade. */
   genreLeans: ReadonlyMap<number, number>;
   decadeLeans: ReadonlyMap<number, number>;
@@ -89,6 +91,7 @@ export function learnTaste({ entries }: Pick<Canon, 'entries'>): Taste {
   return {
     favourites: new Map(favourites.map((entry) => [entry.titleId, entry])),
     favouriteGenres: genreShares(favourites),
+    genreChampions: new Map(topTiers.map((entry) => [genresOf(entry.title)[0], entry] as const).reverse()),
     genreLeans,
     decadeLeans,
   };

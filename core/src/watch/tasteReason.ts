@@ -23,14 +23,10 @@ function leanReason({ genreLeans, decadeLeans }: Taste, title: Prospect): string
   return strongest && `You rank ${strongest.of} higher than most people`;
 }
 
-function genreReason({ favourites }: Taste, title: Prospect): string | undefined {
-  const genres = genresOf(title).filter((genre) => GENRES[genre]);
-  for (const entry of favourites.values()) {
-    if (!isTopTier(entry)) return undefined;
-    const [mainGenre] = genresOf(entry.title);
-    if (genres.includes(mainGenre)) {
-      return `${GENRES[mainGenre]?.label}, like ${entry.title.name} in your ${entry.tier} tier`;
-    }
+function genreReason({ genreChampions }: Taste, title: Prospect): string | undefined {
+  for (const genre of genresOf(title)) {
+    const [champion, label] = [genreChampions.get(genre), GENRES[genre]?.label];
+    if (champion && label) return `${label}, like ${champion.title.name} in your ${champion.tier} tier`;
   }
   return undefined;
 }

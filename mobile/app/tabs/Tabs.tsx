@@ -3,6 +3,7 @@ import { Recoverable } from '../../components/shell/Recoverable';
 import { Icon, type IconName } from '../../components/ui';
 import { colors, fonts } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
+import { DeckScreen } from './DeckScreen';
 import { DiscoverScreen } from './DiscoverScreen';
 import { RankScreen } from './RankScreen';
 
@@ -31,6 +32,7 @@ export const Tabs = createBottomTabNavigator({
   screenLayout: ({ children }) => <Recoverable>{children}</Recoverable>,
   screens: {
     Rank: { screen: RankScreen, linking: 'rank', options: withIcon('podium', 'podium-outline') },
+    Deck: { screen: DeckScreen, linking: 'deck', options: withIcon('albums', 'albums-outline') },
     Discover: {
       screen: DiscoverScreen,
       linking: 'discover',

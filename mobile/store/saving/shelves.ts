@@ -5,6 +5,7 @@ import { preferencesShelf } from './preferencesShelf';
 import { sessionShelf } from './sessionShelf';
 import { wholeShelf, type Shelf } from './shelf';
 import { votesShelf } from './votesShelf';
+import { deckShelf, watchFactsShelf } from './watchShelves';
 
 /** Saved apart for the guest and for each account, in this order: what depends on a shelf comes after it. */
 export const OWNER_SHELVES: Shelf[] = [
@@ -12,6 +13,8 @@ export const OWNER_SHELVES: Shelf[] = [
   votesShelf,
   preferencesShelf,
   wholeShelf('recentTitles', z.array(titleSchema)),
+  deckShelf,
+  watchFactsShelf,
 ];
 
 /** Saved once for the device, whoever uses it. */

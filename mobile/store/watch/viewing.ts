@@ -1,11 +1,13 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { learnTaste, type Viewing } from '@reelbout/core';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { learnTaste, type Taste, type Viewing } from '@reelbout/core';
 import { formatISO } from 'date-fns/formatISO';
 import { selectCanon } from '../slices/canon';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
+
+export const tasteOf = lruMemoize(learnTaste);
 
 /** Worked out anew after each vote, so only a screen in view may subscribe to it. */
-export const selectTaste = createSelector([selectCanon], learnTaste);
+export const selectTaste = (state: RootState): Taste => tasteOf(selectCanon(state));
 
 export function localDate(time: number): string {
   return formatISO(time, { representation: 'date' });
