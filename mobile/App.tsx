@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { RootNavigator } from './app/RootNavigator';
+import { SignInPrompt } from './components/auth/SignInPrompt';
 import { WatchUpkeep } from './components/deck/WatchUpkeep';
 import { Recoverable } from './components/shell/Recoverable';
 import { SavingNotice } from './components/shell/SavingNotice';
@@ -27,6 +28,7 @@ export function App({ services }: { services: AppServices }): ReactNode {
                 <SavingNotice />
                 <WatchUpkeep />
                 <RootNavigator />
+                <SignInPrompt />
                 <ToastHost />
               </StartupGate>
             </Recoverable>

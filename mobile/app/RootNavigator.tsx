@@ -5,10 +5,12 @@ import { useMemo, type ReactNode } from 'react';
 import { Recoverable } from '../components/shell/Recoverable';
 import { colors } from '../constants/theme';
 import { useAppSelector, useServices } from '../store/hooks';
+import { authScreens, resumedSetUp } from './auth/screens';
 import { discoverScreens } from './discover/screens';
 import { historyScreens } from './history/screens';
 import { WelcomeScreen } from './onboarding/WelcomeScreen';
 import { rankingScreens } from './ranking/screens';
+import { settingsScreens } from './settings/screens';
 import { Tabs } from './tabs/Tabs';
 import { titleScreens } from './title/screens';
 import { watchScreens } from './watch/screens';
@@ -23,7 +25,10 @@ const RootStack = createNativeStackNavigator({
   ),
   screens: {
     Welcome: { screen: WelcomeScreen, if: useIsNewcomer, linking: 'welcome' },
+    SetUpProfile: resumedSetUp,
     Tabs,
+    ...authScreens,
+    ...settingsScreens,
     ...discoverScreens,
     ...historyScreens,
     ...rankingScreens,

@@ -9,6 +9,7 @@ import { preferencesSlice } from './slices/preferences';
 import { recentTitlesSlice } from './slices/recentTitles';
 import { savedDataOpened, savingSlice } from './slices/saving';
 import { sessionSlice } from './slices/session';
+import { signInPromptSlice } from './slices/signInPrompt';
 import { toastSlice } from './slices/toast';
 import { votesSlice } from './slices/votes';
 import { watchFactsSlice } from './slices/watchFacts';
@@ -24,6 +25,7 @@ const slices = combineSlices(
   recentTitlesSlice,
   savingSlice,
   sessionSlice,
+  signInPromptSlice,
   toastSlice,
   votesSlice,
   watchFactsSlice,

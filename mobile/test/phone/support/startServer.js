@@ -8,4 +8,5 @@ module.exports = async function startServer() {
   if (!started?.url) throw new Error('The test server did not start.');
   globalThis.testServer = server;
   process.env.TEST_SERVER_URL = started.url;
+  process.env.TEST_DESK_URL = started.deskUrl;
 };
