@@ -30,17 +30,18 @@ describe('likelyRankRange', () => {
     });
   });
 
-  it('narrows as votes come in, and mostly holds the true rank', () => {
-    const voter = simulatedVoter(1, 0.35);
+  it.each([0.15, 0.35])('holds 80 to 95%% of true ranks at noise %d, and narrows with votes', (noise) => {
     const [early, late] = [500, 5000].map((length) => {
-      const canon = buildCanon(
-        voter.titles,
-        Array.from({ length }, () => voteOnRandomPair(voter)),
+      const ranges = Array.from({ length: 20 }, (_, seed) => simulatedVoter(seed + 1, noise)).flatMap(
+        (voter) => {
+          const votes = Array.from({ length }, () => voteOnRandomPair(voter));
+          const canon = buildCanon(voter.titles, votes);
+          return voter.trueOrder.map((id, index) => ({ ...likelyRankRange(canon, id), truth: index + 1 }));
+        },
       );
-      const ranges = voter.trueOrder.map((id) => likelyRankRange(canon, id));
-      expect(
-        ranges.filter(({ best, worst }, index) => best <= index + 1 && index < worst).length,
-      ).toBeGreaterThan(75);
+      const held = ranges.filter(({ best, worst, truth }) => best <= truth && truth <= worst);
+      expect(held.length / ranges.length).toBeGreaterThan(0.8);
+      expect(held.length / ranges.length).toBeLessThan(0.95);
       return ranges.reduce((sum, { best, worst }) => sum + worst - best, 0);
     });
     expect(late).toBeLessThan(early / 2);
