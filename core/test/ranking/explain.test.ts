@@ -30,7 +30,7 @@ describe('likelyRankRange', () => {
     });
   });
 
-  it.each([0.15, 0.35])('holds 80 to 95%% of true ranks at noise %d, and narrows with votes', (noise) => {
+  it.each([0.15, 0.35])('holds most true ranks at noise %d, and narrows with votes', (noise) => {
     const [early, late] = [500, 5000].map((length) => {
       const ranges = Array.from({ length: 20 }, (_, seed) => simulatedVoter(seed + 1, noise)).flatMap(
         (voter) => {
