@@ -52,6 +52,34 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "marks" (
+	"uid" uuid NOT NULL,
+	"change" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"title_id" text NOT NULL,
+	"status" text NOT NULL,
+	"title" jsonb NOT NULL,
+	CONSTRAINT "marks_uid_title_id_pk" PRIMARY KEY("uid","title_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_counters" (
+	"uid" uuid PRIMARY KEY NOT NULL,
+	"last_change" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "votes" (
+	"uid" uuid NOT NULL,
+	"change" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"left_id" text NOT NULL,
+	"right_id" text NOT NULL,
+	"result" text NOT NULL,
+	"context" text NOT NULL,
+	"retracted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "votes_uid_id_pk" PRIMARY KEY("uid","id")
+);
+--> statement-breakpoint
 CREATE TABLE "titles" (
 	"id" text PRIMARY KEY NOT NULL,
 	"card" json,
@@ -73,6 +101,11 @@ CREATE TABLE "tmdb_answers" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "marks" ADD CONSTRAINT "marks_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_uid_index" ON "sessions" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "marks_uid_change_index" ON "marks" USING btree ("uid","change");--> statement-breakpoint
+CREATE INDEX "votes_uid_change_index" ON "votes" USING btree ("uid","change");--> statement-breakpoint
 CREATE INDEX "tmdb_answers_keep_until_index" ON "tmdb_answers" USING btree ("keep_until");

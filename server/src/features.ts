@@ -6,6 +6,7 @@ import type { MailService } from './mail/mailService';
 import { mediaFeature } from './media/feature';
 import type { Clock, Context, Feature } from './platform/context';
 import type { WebApp } from './platform/webApp';
+import { syncFeature } from './sync/feature';
 import { createTitleCatalog } from './titles/catalog';
 import { titlesFeature } from './titles/feature';
 import { watchFeature } from './watch/feature';
@@ -27,6 +28,7 @@ export function createFeatures(context: Context, services: ServerServices): Feat
       onDeleting: [],
     }),
     mediaFeature(context),
+    syncFeature(context, catalog),
     titlesFeature(context, catalog),
     historyFeature(context, catalog),
     discoverFeature(catalog),

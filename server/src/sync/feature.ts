@@ -1,0 +1,34 @@
+import { syncChannel, syncEndpoints } from '@reelbout/core';
+import type { Context, Feature } from '../platform/context';
+import { forbidden, notSignedIn } from '../platform/errors';
+import { route } from '../platform/route';
+import type { TitleCatalog } from '../titles/catalog';
+import { createChangeReader } from './pull';
+import { createBatchStore } from './push';
+
+export function syncFeature({ db, live, now }: Context, catalog: TitleCatalog): Feature {
+  const storeBatch = createBatchStore(db);
+  const readChanges = createChangeReader(db, catalog);
+  return {
+    routes: [
+      route(syncEndpoints.push, async ({ viewer, input }) => {
+        const stored = await storeBatch(viewer.uid, input);
+        live.publish(syncChannel, viewer.uid, { cursor: stored.cursor });
+        return { ...stored, serverTime: now().toISOString() };
+      }),
+      route(syncEndpoints.pull, async ({ viewer, input }) => ({
+        ...(await readChanges(viewer.uid, input.cursor)),
+        serverTime: now().toISOString(),
+      })),
+    ],
+    feeds: [
+      {
+        channel: syncChannel,
+        admit(uid, viewer) {
+          if (!viewer) throw notSignedIn();
+          if (viewer.uid !== uid) throw forbidden('You can watch only your own changes.');
+        },
+      },
+    ],
+  };
+}
