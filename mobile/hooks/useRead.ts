@@ -1,7 +1,7 @@
 import { skipToken, type SkipToken, type TypedUseQuery } from '@reduxjs/toolkit/query/react';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { BaseQuery } from '../services/api';
-import { isPassing, type ApiFailure } from '../services/http';
+import { isRefusal, type ApiFailure } from '../services/http';
 import { useAppSelector, useServices } from '../store/hooks';
 import { selectOffline } from '../store/slices/connection';
 import { selectOwner } from '../store/slices/saving';
@@ -26,7 +26,7 @@ export function useRead<Answer, Input>(
   const query = endpoint.useQuery(input, { refetchOnMountOrArgChange: true });
   const failure = query.isError ? (query.error as ApiFailure) : undefined;
   // After a refusal, such as removal from a list, the old answer is no longer the user's to see.
-  const refused = failure !== undefined && !isPassing(failure);
+  const refused = failure !== undefined && isRefusal(failure);
   const latest: Answer | undefined = refused ? undefined : query.currentData;
 
   const key = keep && input !== skipToken ? `${owner}/${endpoint.name}/${JSON.stringify(input)}` : null;

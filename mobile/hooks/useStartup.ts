@@ -1,5 +1,7 @@
 import { useFonts } from 'expo-font';
+import { addNetworkStateListener } from 'expo-network';
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { fontFiles } from '../constants/fontFiles';
 import { watchOtherTabs } from '../services/otherTabs';
 import { useServices } from '../store/hooks';
@@ -7,9 +9,9 @@ import { KEY_PREFIX } from '../store/saving/cabinet';
 
 type Stage = 'loading' | 'failed' | 'ready';
 
-/** Loads the fonts and the saved data, before which no screen is drawn. */
+/** Loads the fonts and the saved data, before which no screen is drawn, and starts syncing. */
 export function useStartup(): { stage: Stage; retry: () => void } {
-  const { saver } = useServices();
+  const { saver, sync } = useServices();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const [stage, setStage] = useState<Stage>('loading');
 
@@ -28,6 +30,18 @@ export function useStartup(): { stage: Stage; retry: () => void } {
       onReturn: () => saver.isOpen() || open(),
     });
   }, [open, saver]);
+
+  useEffect(() => {
+    const stop = sync.start();
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => state === 'active' && sync.wake()),
+      addNetworkStateListener(({ isConnected }) => isConnected && sync.wake()),
+    ];
+    return () => {
+      stop();
+      for (const subscription of subscriptions) subscription.remove();
+    };
+  }, [sync]);
 
   return { stage: fontsLoaded || fontError ? stage : 'loading', retry: open };
 }

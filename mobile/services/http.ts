@@ -24,6 +24,11 @@ export function isPassing({ status }: ApiFailure): boolean {
   return status === 0 || status === 429 || status >= 500;
 }
 
+/** Whether the server has said no for good. A 401 is not that: the call may succeed after a sign-in. */
+export function isRefusal(failure: ApiFailure): boolean {
+  return !isPassing(failure) && failure.status !== 401;
+}
+
 export function createHttpClient(serverUrl: string): AxiosInstance {
   return axios.create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null });
 }

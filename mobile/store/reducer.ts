@@ -5,11 +5,13 @@ import { connectionSlice } from './slices/connection';
 import { deckSlice } from './slices/deck';
 import { marksSlice } from './slices/marks';
 import { onboardingSlice } from './slices/onboarding';
+import { outboxSlice } from './slices/outbox';
 import { preferencesSlice } from './slices/preferences';
 import { recentTitlesSlice } from './slices/recentTitles';
 import { savedDataOpened, savingSlice } from './slices/saving';
 import { sessionSlice } from './slices/session';
 import { signInPromptSlice } from './slices/signInPrompt';
+import { syncSlice } from './slices/sync';
 import { toastSlice } from './slices/toast';
 import { votesSlice } from './slices/votes';
 import { watchFactsSlice } from './slices/watchFacts';
@@ -21,11 +23,13 @@ const slices = combineSlices(
   deckSlice,
   marksSlice,
   onboardingSlice,
+  outboxSlice,
   preferencesSlice,
   recentTitlesSlice,
   savingSlice,
   sessionSlice,
   signInPromptSlice,
+  syncSlice,
   toastSlice,
   votesSlice,
   watchFactsSlice,

@@ -1,12 +1,16 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
-import { api } from '../services/api';
+import { api, tokenRefused } from '../services/api';
 import type { AppServices } from '../services/appServices';
 import { createHttpClient } from '../services/http';
+import { createLive } from '../services/live';
 import { rootReducer } from './reducer';
 import { keepCanonFitted } from './refit';
 import { createKeptReads } from './saving/keptReads';
 import { createSaver } from './saving/saver';
 import { createTokens } from './saving/tokens';
+import { createSyncEngine } from './sync/engine';
+import { syncOnChanges } from './sync/triggers';
+import { settleDoneWrites } from './sync/writes';
 import { rememberReceivedTitles } from './titleIntake';
 import type { AppDispatch, RootState, StoreTools } from './types';
 
@@ -22,6 +26,8 @@ export function createAppStore(services: AppServices): AppStore {
     keptReads,
     tokens,
     saver: createSaver({ storage: services.storage, tokens, keptReads }, () => store),
+    live: createLive(services.serverUrl, (token) => store.dispatch(tokenRefused(token))),
+    sync: createSyncEngine(() => ({ ...store, tools })),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreTools>({ extra: tools });
   const store = configureStore({
@@ -36,5 +42,7 @@ export function createAppStore(services: AppServices): AppStore {
   listeners.startListening({ predicate: () => true, effect: () => tools.saver.noteChange() });
   keepCanonFitted(listeners.startListening);
   rememberReceivedTitles(listeners.startListening);
+  syncOnChanges(listeners.startListening);
+  settleDoneWrites(listeners.startListening);
   return Object.assign(store, { tools });
 }

@@ -1,10 +1,12 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 import type { AppServices } from '../services/appServices';
+import type { Live } from '../services/live';
 import type { RootState } from './reducer';
 import type { KeptReads } from './saving/keptReads';
 import type { Saver } from './saving/saver';
 import type { Tokens } from './saving/tokens';
+import type { SyncEngine } from './sync/engine';
 
 export type { RootState };
 
@@ -13,6 +15,8 @@ export interface StoreTools extends AppServices {
   http: AxiosInstance;
   saver: Saver;
   tokens: Tokens;
+  live: Live;
+  sync: SyncEngine;
   keptReads: KeptReads;
 }
 

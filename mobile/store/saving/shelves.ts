@@ -1,9 +1,11 @@
 import { titleSchema } from '@reelbout/core';
 import * as z from 'zod';
 import { marksShelf } from './marksShelf';
+import { outboxShelf } from './outboxShelf';
 import { preferencesShelf } from './preferencesShelf';
 import { sessionShelf } from './sessionShelf';
 import { wholeShelf, type Shelf } from './shelf';
+import { syncShelf } from './syncShelf';
 import { votesShelf } from './votesShelf';
 import { deckShelf, watchFactsShelf } from './watchShelves';
 
@@ -11,6 +13,8 @@ import { deckShelf, watchFactsShelf } from './watchShelves';
 export const OWNER_SHELVES: Shelf[] = [
   marksShelf,
   votesShelf,
+  syncShelf,
+  outboxShelf,
   preferencesShelf,
   wholeShelf('recentTitles', z.array(titleSchema)),
   deckShelf,

@@ -2,6 +2,7 @@ import { createSelector, createSlice, original, type PayloadAction } from '@redu
 import { compareEdits, summaryOf, type StatusEdit, type Title, type TitleStatus } from '@reelbout/core';
 import type { AppThunk } from '../types';
 import { titlesReceived } from './recentTitles';
+import { selectClockOffset, serverLostChanges } from './sync';
 
 const BUCKET_COUNT = 61;
 const SUMMARY_FRESH_MS = 7 * 24 * 60 * 60 * 1000;
@@ -61,14 +62,19 @@ export const marksSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(titlesReceived, (state, { payload }) => {
-      for (const title of payload) {
-        const mark = findMark(state, title.id);
-        if (mark && Date.parse(title.cachedAt) - Date.parse(mark.title.cachedAt) > SUMMARY_FRESH_MS) {
-          putMark(state, { ...mark, title });
+    builder
+      .addCase(serverLostChanges, (state) => {
+        for (const bucket of Object.values(state.buckets))
+          for (const mark of Object.values(bucket)) mark.synced = false;
+      })
+      .addCase(titlesReceived, (state, { payload }) => {
+        for (const title of payload) {
+          const mark = findMark(state, title.id);
+          if (mark && Date.parse(title.cachedAt) - Date.parse(mark.title.cachedAt) > SUMMARY_FRESH_MS) {
+            putMark(state, { ...mark, title });
+          }
         }
-      }
-    }),
+      }),
   selectors: {
     selectMark: findMark,
     selectStatus: (state, titleId: string): TitleStatus => findMark(state, titleId)?.status ?? 'unseen',
@@ -78,8 +84,7 @@ export const marksSlice = createSlice({
   },
 });
 
-const { marksWritten } = marksSlice.actions;
-export const { marksAcknowledged, marksMerged } = marksSlice.actions;
+export const { marksAcknowledged, marksMerged, marksWritten } = marksSlice.actions;
 export const { selectMark, selectStatus, selectMarks } = marksSlice.selectors;
 
 export const selectSeenTitles = createSelector([selectMarks], (marks) =>
@@ -90,11 +95,12 @@ export const selectSeenTitles = createSelector([selectMarks], (marks) =>
 export function setStatus(titles: Title[], status: TitleStatus): AppThunk {
   return (dispatch, getState, { now }) => {
     const state = getState();
+    const serverNow = Math.round(now() + selectClockOffset(state));
     const marks = titles
       .filter((title) => selectStatus(state, title.id) !== status)
       .map((title) => {
         // An edit must outrank the one it replaces, even if the clock has gone back.
-        const updatedAt = Math.max(now(), (selectMark(state, title.id)?.updatedAt ?? 0) + 1);
+        const updatedAt = Math.max(serverNow, (selectMark(state, title.id)?.updatedAt ?? 0) + 1);
         return { title: summaryOf(title), status, updatedAt, synced: false };
       });
     if (marks.length > 0) dispatch(marksWritten(marks));

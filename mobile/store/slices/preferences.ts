@@ -33,11 +33,12 @@ export function withChange(state: Preferences, change: PreferenceChange): Prefer
 /** The account's choices, except where a change made here is still on its way. */
 export function withUser(state: Preferences = initialState, user: User): Preferences {
   const { country, services, unsent } = state;
-  return {
+  const next = {
     country: unsent.includes('country') ? country : user.country,
-    services: unsent.includes('services') || isSame(services, user.services) ? services : user.services,
+    services: unsent.includes('services') ? services : user.services,
     unsent,
   };
+  return isSame(next, state) ? state : next;
 }
 
 export const preferencesSlice = createSlice({
@@ -48,7 +49,8 @@ export const preferencesSlice = createSlice({
     changePreferences: (state, { payload }: PayloadAction<PreferenceChange>) =>
       withChange(original(state) as Preferences, payload),
     preferencesAcknowledged(state, { payload: sent }: PayloadAction<PreferenceChange>) {
-      state.unsent = state.unsent.filter((name) => !isSame(state[name], sent[name]));
+      const unsent = state.unsent.filter((name) => !isSame(state[name], sent[name]));
+      if (unsent.length < state.unsent.length) state.unsent = unsent;
     },
   },
   extraReducers: (builder) =>

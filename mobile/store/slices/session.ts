@@ -19,7 +19,7 @@ export const sessionSlice = createSlice({
       state.token = payload;
     },
     userChanged(state, { payload }: PayloadAction<User>) {
-      state.user = payload;
+      if (JSON.stringify(state.user) !== JSON.stringify(payload)) state.user = payload;
     },
   },
   selectors: {

@@ -12,6 +12,7 @@ import {
   type SavedVote,
   type VotePages,
 } from '../votePages';
+import { serverLostChanges } from './sync';
 
 interface VotesState {
   pages: VotePages;
@@ -64,6 +65,11 @@ export const votesSlice = createSlice({
       }
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(serverLostChanges, (state) => ({
+      pages: undrafted(state).pages.map((page) => page.map((vote) => ({ ...vote, synced: false }))),
+      revision: state.revision,
+    })),
   selectors: {
     selectLastVote: (state) => state.pages.at(-1)?.findLast((vote) => !vote.retracted) ?? null,
   },
