@@ -16,6 +16,7 @@ jest.mock('expo-secure-store', () => {
     setItemAsync: async (key, value) => void keychain.set(key, value),
   };
 });
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
