@@ -1,5 +1,5 @@
 import { errorBodySchema, type ApiRequest } from '@reelbout/core';
-import axios, { type AxiosInstance } from 'axios';
+import axios, { mergeConfig, type AxiosInstance } from 'axios';
 
 const TIMEOUT_MS = 10_000;
 
@@ -39,7 +39,7 @@ export async function sendRequest(
   token: string | null,
 ): Promise<ApiOutcome> {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const response = await http.request({ ...request, headers }).catch(() => null);
+  const response = await http.request(mergeConfig({ headers }, request)).catch(() => null);
   if (!response) return { error: OFFLINE };
   if (response.status === 200 && typeof response.data === 'object') return { data: response.data };
   // Any other shape comes from something in between, such as a hotel's sign-in page.
