@@ -39,6 +39,45 @@ CREATE TABLE "media" (
 	CONSTRAINT "media_uid_unique" UNIQUE("uid")
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_uid" uuid NOT NULL,
+	"blocked_uid" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "blocks_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "blocks_blocked_uid_blocker_uid_pk" PRIMARY KEY("blocked_uid","blocker_uid")
+);
+--> statement-breakpoint
+CREATE TABLE "follow_counts" (
+	"uid" uuid PRIMARY KEY NOT NULL,
+	"followers" integer NOT NULL,
+	"following" integer NOT NULL,
+	"requests" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_uid" uuid NOT NULL,
+	"followee_uid" uuid NOT NULL,
+	"state" text NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "follows_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_uid_followee_uid_pk" PRIMARY KEY("follower_uid","followee_uid"),
+	CONSTRAINT "follows_another" CHECK ("follows"."follower_uid" <> "follows"."followee_uid")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "reports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"reporter_uid" uuid NOT NULL,
+	"reported_uid" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"term" "bytea" NOT NULL,
+	"uid" uuid NOT NULL,
+	CONSTRAINT "search_terms_term_uid_pk" PRIMARY KEY("term","uid")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -101,11 +140,25 @@ CREATE TABLE "tmdb_answers" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_uid_users_uid_fk" FOREIGN KEY ("blocker_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_uid_users_uid_fk" FOREIGN KEY ("blocked_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_counts" ADD CONSTRAINT "follow_counts_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_uid_users_uid_fk" FOREIGN KEY ("follower_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_uid_users_uid_fk" FOREIGN KEY ("followee_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_uid_users_uid_fk" FOREIGN KEY ("reporter_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_uid_users_uid_fk" FOREIGN KEY ("reported_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marks" ADD CONSTRAINT "marks_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_uid_index" ON "sessions" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "blocks_blocker_uid_position_index" ON "blocks" USING btree ("blocker_uid","position");--> statement-breakpoint
+CREATE INDEX "follows_followee_uid_state_position_index" ON "follows" USING btree ("followee_uid","state","position");--> statement-breakpoint
+CREATE INDEX "follows_follower_uid_state_position_index" ON "follows" USING btree ("follower_uid","state","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_reported_uid_reporter_uid_index" ON "reports" USING btree ("reported_uid","reporter_uid");--> statement-breakpoint
+CREATE INDEX "reports_reporter_uid_index" ON "reports" USING btree ("reporter_uid");--> statement-breakpoint
+CREATE INDEX "search_terms_uid_index" ON "search_terms" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "marks_uid_change_index" ON "marks" USING btree ("uid","change");--> statement-breakpoint
 CREATE INDEX "votes_uid_change_index" ON "votes" USING btree ("uid","change");--> statement-breakpoint
 CREATE INDEX "tmdb_answers_keep_until_index" ON "tmdb_answers" USING btree ("keep_until");
