@@ -9,6 +9,9 @@ const SIZES = [
 
 async function settle(page: Page) {
   await page.waitForFunction(() =>
+    [...document.querySelectorAll('[role=alert]')].every((toast) => getComputedStyle(toast).opacity === '1'),
+  );
+  await page.waitForFunction(() =>
     document
       .getAnimations()
       .every(

@@ -1,14 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
+import { fadeTo } from './fade';
 
-const shimmer = {
-  animationName: { to: { opacity: 0.45 } },
-  animationDuration: '800ms',
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} as const;
+const SHIMMER_MS = 800;
 
 /** Shimmers the Bones inside it while their content loads. */
 export function Skeleton({
@@ -18,9 +13,17 @@ export function Skeleton({
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const still = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const shimmer = Animated.loop(
+      Animated.sequence([fadeTo(opacity, 0.45, SHIMMER_MS), fadeTo(opacity, 1, SHIMMER_MS)]),
+    );
+    shimmer.start();
+    void AccessibilityInfo.isReduceMotionEnabled().then((still) => still && shimmer.stop());
+    return shimmer.stop;
+  }, [opacity]);
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[style, still ? null : shimmer]}>
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[style, { opacity }]}>
       {children}
     </Animated.View>
   );

@@ -1,11 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space, TOUCH_SIZE } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { hideToast } from '../../store/slices/toast';
 import { Button } from './Button';
+import { fadeTo } from './fade';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -17,16 +17,21 @@ export function ToastHost(): ReactNode {
   const toast = useAppSelector((state) => state.toast);
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
+  const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
+    fadeTo(opacity, 1, 150).start();
     const timer = setTimeout(
       () => dispatch(hideToast()),
       toast.action || toast.tone === 'error' ? LONG_MS : BRIEF_MS,
     );
-    return () => clearTimeout(timer);
-  }, [dispatch, toast]);
+    return () => {
+      clearTimeout(timer);
+      opacity.setValue(0);
+    };
+  }, [dispatch, opacity, toast]);
 
   if (!toast) return null;
   const { text, tone, action } = toast;
@@ -36,7 +41,7 @@ export function ToastHost(): ReactNode {
   };
   return (
     <View style={[styles.layer, { top: top + space.sm }]}>
-      <Animated.View key={text} entering={FadeInUp.duration(180)} role="alert" style={styles.toast}>
+      <Animated.View role="alert" style={[styles.toast, { opacity }]}>
         <Icon
           size={18}
           {...(tone === 'error'
