@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { CANON_SIZE, countOf, matchesType, topOfCanon, type TypeFilter } from '@reelbout/core';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { CanonList } from '../../components/ranking/CanonList';
 import { NeedTitles } from '../../components/ranking/NeedTitles';
 import { TypeSwitch } from '../../components/title/TypeSwitch';
-import { Screen, Text } from '../../components/ui';
+import { IconButton, layout, Screen, Text } from '../../components/ui';
 import { useAppSelector } from '../../store/hooks';
 import { selectCanon } from '../../store/slices/canon';
 
 export function CanonScreen(): ReactNode {
+  const navigation = useNavigation();
   const canon = useAppSelector(selectCanon);
   const [filter, setFilter] = useState<TypeFilter>('all');
   const total = canon.entries.filter((entry) => matchesType(entry.title, filter)).length;
@@ -20,7 +23,19 @@ export function CanonScreen(): ReactNode {
     >
       <CanonList
         entries={topOfCanon(canon, filter)}
-        ListHeaderComponent={<TypeSwitch value={filter} onChange={setFilter} />}
+        ListHeaderComponent={
+          <View style={layout.row}>
+            <View style={layout.fill}>
+              <TypeSwitch value={filter} onChange={setFilter} />
+            </View>
+            <IconButton
+              icon="share-outline"
+              fill="glass"
+              label="Share my top ten"
+              onPress={() => navigation.navigate('TopTenPicture')}
+            />
+          </View>
+        }
         ListEmptyComponent={<NeedTitles filter={filter} />}
         ListFooterComponent={
           total > 0 ? (

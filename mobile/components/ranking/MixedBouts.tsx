@@ -6,7 +6,7 @@ import { NeedTitles } from './NeedTitles';
 import { RankMoves } from './RankMoves';
 
 const mixOf = (type: TypeFilter): Pairing => ({
-  choose: (canon, previous) => choosePair(canon, { previous, type, random: Math.random }),
+  choose: (canon, options) => choosePair(canon, { ...options, type }),
 });
 
 /** Ordinary ranking: neighbours, shared genres and random pairs, without end. */

@@ -4,6 +4,7 @@ import {
   type Canon,
   type CanonEntry,
   type Pair,
+  type PairOptions,
   type VoteResult,
 } from '@reelbout/core';
 import { useEffect, useRef, useState } from 'react';
@@ -19,7 +20,7 @@ type Sides = Pick<Pair, 'leftId' | 'rightId'>;
 
 /** Where pairs come from. A new object starts a new pair, so memoise it. */
 export interface Pairing {
-  choose: (canon: Canon, previous: Sides | null) => Pair | null;
+  choose: (canon: Canon, options: PairOptions) => Pair | null;
   /** For a pairing whose next question depends on the last answer. */
   waitsForRefit?: boolean;
 }
@@ -55,6 +56,8 @@ interface Tally {
   ranksBefore: CanonEntry[];
 }
 
+const after = (previous: Sides | null): PairOptions => ({ previous, random: Math.random });
+
 /** One pair after another from the user's canon, with skip and undo. */
 export function useBouts(pairing: Pairing): Bouts {
   const store = useAppStore();
@@ -64,7 +67,7 @@ export function useBouts(pairing: Pairing): Bouts {
     pairing,
     canon,
     previous,
-    pair: pairing.choose(canon, previous),
+    pair: pairing.choose(canon, after(previous)),
   });
   const [round, setRound] = useState(() => roundAfter(selectLastVote(store.getState())));
   const [tally, setTally] = useState<Tally>({ count: 0, undoable: [], ranksBefore: [] });
@@ -82,7 +85,7 @@ export function useBouts(pairing: Pairing): Bouts {
   useEffect(() => {
     if (!pair || pairing.waitsForRefit) return;
     const timer = setTimeout(() => {
-      const next = (ahead.current = pairing.choose(canon, pair));
+      const next = (ahead.current = pairing.choose(canon, { ...after(pair), ahead: true }));
       const titles = next
         ? [next.leftId, next.rightId].flatMap((id) => findEntry(canon, id)?.title ?? [])
         : [];
@@ -97,7 +100,9 @@ export function useBouts(pairing: Pairing): Bouts {
   function advance(): void {
     const latest = selectCanon(store.getState());
     const next =
-      ahead.current && reasonHolds(latest, ahead.current) ? ahead.current : pairing.choose(latest, pair);
+      ahead.current && reasonHolds(latest, ahead.current)
+        ? ahead.current
+        : pairing.choose(latest, after(pair));
     setRound({ pairing, canon: latest, previous: pair, pair: next });
   }
 

@@ -16,7 +16,7 @@ interface Placement {
 }
 
 const opponentsOf = (titleId: string): Pairing => ({
-  choose: (canon, previous) => choosePairFor(canon, titleId, { previous, random: Math.random }),
+  choose: (canon, options) => choosePairFor(canon, titleId, options),
   waitsForRefit: true,
 });
 
