@@ -22,8 +22,8 @@ function changeOfAccount(change: AppThunk<Promise<void>>): AppThunk<Promise<bool
 /** Opens the account's data. The guest's, if that was open, moves into it. */
 export function signIn({ token, user }: { token: string; user: User }): AppThunk<Promise<boolean>> {
   return changeOfAccount(async (dispatch, getState, { saver, tokens }) => {
-    await tokens.keep(user.uid, token);
     if (selectUser(getState())?.uid === user.uid) {
+      await tokens.keep(user.uid, token);
       dispatch(tokenChanged(token));
       // What was read while the session had lapsed was read as a stranger.
       dispatch(api.util.resetApiState());

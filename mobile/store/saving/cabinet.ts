@@ -18,6 +18,8 @@ export interface Cabinet {
   save: (state: Partial<RootState>) => Promise<void>;
   /** Removes every key that could be read, last shelf first. */
   erase: () => Promise<void>;
+  /** Removes the keys that could not be read as well. */
+  destroy: () => Promise<void>;
 }
 
 interface OpenShelf {
@@ -94,18 +96,25 @@ export async function openCabinet(
   name: string,
   shelves: Shelf[],
 ): Promise<Cabinet> {
+  const prefix = `${KEY_PREFIX}${name}/`;
   const keys = await storage.getAllKeys();
   const opened = await Promise.all(
-    shelves.map((shelf) => openShelf(storage, `${KEY_PREFIX}${name}/${shelf.name}/`, keys, shelf)),
+    shelves.map((shelf) => openShelf(storage, `${prefix}${shelf.name}/`, keys, shelf)),
   );
+  const erase = async (): Promise<void> => {
+    for (const shelf of [...opened].reverse()) await shelf.erase();
+  };
   return {
     slices: Object.fromEntries(shelves.map((shelf, index) => [shelf.name, opened[index].slice])),
     unreadable: opened.some((shelf) => shelf.unreadable),
     async save(state) {
       for (const shelf of opened) await shelf.save(state);
     },
-    async erase() {
-      for (const shelf of [...opened].reverse()) await shelf.erase();
+    erase,
+    async destroy() {
+      await erase();
+      const rest = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      if (rest.length > 0) await storage.multiRemove(rest);
     },
   };
 }

@@ -98,9 +98,14 @@ export function createSaver(
   async function changeOwner(session: Session, erase: boolean): Promise<void> {
     const before = cabinets ?? (await open());
     const { device } = before;
-    await save(before);
-    if (erase) await before.owned.erase();
+    if (erase) {
+      await before.windUp?.();
+      await before.owned.destroy();
+    } else {
+      await save(before);
+    }
     const owned = await openCabinet(storage, ownerOf(session), OWNER_SHELVES);
+    if (session.token) await tokens.keep(ownerOf(session), session.token);
     await device.save({ session });
 
     // Read after the last wait, so that a tap made meanwhile stays with its owner.

@@ -13,7 +13,9 @@ export function syncFeature({ db, live, now }: Context, catalog: TitleCatalog): 
     routes: [
       route(syncEndpoints.push, async ({ viewer, input }) => {
         const stored = await storeBatch(viewer.uid, input);
-        live.publish(syncChannel, viewer.uid, { cursor: stored.cursor });
+        const results = [stored.results, stored.retractionResults, stored.statusResults].flat();
+        if (results.some(({ outcome }) => outcome === 'applied'))
+          live.publish(syncChannel, viewer.uid, { cursor: stored.cursor });
         return { ...stored, serverTime: now().toISOString() };
       }),
       route(syncEndpoints.pull, async ({ viewer, input }) => ({
