@@ -4,6 +4,10 @@ import { healthFeature } from './health/feature';
 import { historyFeature } from './history/feature';
 import type { MailService } from './mail/mailService';
 import { mediaFeature } from './media/feature';
+import { createNotifier } from './notifications/notifier';
+import { createMemberCanons } from './people/canons';
+import { peopleFeature } from './people/feature';
+import { createTies } from './people/ties';
 import type { Clock, Context, Feature } from './platform/context';
 import type { WebApp } from './platform/webApp';
 import { syncFeature } from './sync/feature';
@@ -21,11 +25,14 @@ export interface ServerServices {
 /** Every area of the server, each given the parts of the others that it needs. */
 export function createFeatures(context: Context, services: ServerServices): Feature[] {
   const catalog = createTitleCatalog(context);
+  const notifier = createNotifier(context);
+  const canons = createMemberCanons(context.db);
+  const ties = createTies(context, notifier);
   return [
     healthFeature(context),
     accountsFeature(context, services.mail, {
-      onGoingPublic: [],
-      onDeleting: [],
+      onGoingPublic: [ties.approveAll],
+      onDeleting: [ties.uncountAll],
     }),
     mediaFeature(context),
     syncFeature(context, catalog),
@@ -33,5 +40,6 @@ export function createFeatures(context: Context, services: ServerServices): Feat
     historyFeature(context, catalog),
     discoverFeature(catalog),
     watchFeature(catalog),
+    peopleFeature(context, { catalog, canons, ties }),
   ];
 }

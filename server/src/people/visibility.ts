@@ -1,4 +1,4 @@
-import type { Person } from '@reelbout/core';
+import type { FollowState, Person } from '@reelbout/core';
 import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Database } from '../platform/database';
@@ -10,16 +10,19 @@ export type Access = 'nothing' | 'name' | 'everything';
 /** A member's uid, or a placeholder or column that holds one. Null is a guest. */
 export type ViewerUid = string | SQLWrapper | null;
 
+export function followStateOf(follower: ViewerUid, followee: ViewerUid): SQL<FollowState | null> {
+  return sql`(select f.state from ${follows} f where f.follower_uid = ${follower} and f.followee_uid = ${followee})`;
+}
+
 /** The one rule for who may see a profile: the viewer's access to the query's row of `users`. */
 export function accessFor(viewer: ViewerUid): SQL<Access> {
   const blockBy = (blocker: ViewerUid, blocked: ViewerUid): SQL =>
     sql`(select true from ${blocks} b where b.blocker_uid = ${blocker} and b.blocked_uid = ${blocked})`;
-  const isFollower = sql`(select f.state = 'active' from ${follows} f
-    where f.follower_uid = ${viewer} and f.followee_uid = ${users.uid})`;
   return sql`(case
     when ${users.handle} is null or ${users.suspendedAt} is not null then 'nothing'
     when ${blockBy(viewer, users.uid)} or ${blockBy(users.uid, viewer)} then 'nothing'
-    when not ${users.private} or ${users.uid} = ${viewer} or ${isFollower} then 'everything'
+    when not ${users.private} or ${users.uid} = ${viewer} then 'everything'
+    when ${followStateOf(viewer, users.uid)} = 'active' then 'everything'
     else 'name' end)`;
 }
 
