@@ -4,6 +4,7 @@ import { exitOnStartupError } from '@reelbout/server/platform/errors';
 import type { Environment } from '@reelbout/server/platform/settings';
 import { proxyBundler } from './bundlerProxy';
 import { siblingDatabaseUrl } from './database';
+import { seedDemo } from './demo';
 import { startBundler } from './expo';
 import { requireFreePort } from './ports';
 import { startStack } from './stack';
@@ -41,6 +42,7 @@ async function main(environment: Environment): Promise<void> {
     services: { webApp },
   });
   webApp.forwardReloads(stack.server.http);
+  const demoLogins = TMDB_TOKEN ? null : await seedDemo(stack);
   stack.mail.onMail = ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`);
 
   const bundler = startBundler(Number(EXPO_PORT), Number(PORT));
@@ -53,6 +55,7 @@ Reelbout is running, with ${TMDB_TOKEN ? 'the real TMDB' : 'the demo catalogue'}
   In a browser:              ${browserUrl}
   On a phone, with Expo Go:  exp://${lanAddress() ?? 'localhost'}:${EXPO_PORT}
 `);
+    if (demoLogins) console.log(demoLogins);
   }
 
   const [exitCode] = await ended;

@@ -1,0 +1,11 @@
+import type { Stack } from '../stack';
+import { seedPeople } from './people';
+
+/** Fills the development database on every start, so each area's seeding is harmless to repeat. Gives what to print. */
+export async function seedDemo(stack: Stack): Promise<string> {
+  const members = await seedPeople(stack);
+  return [
+    'Demo members. Sign in with an address, and its code shows here.',
+    ...members.map(({ email, about }) => `  ${email.padEnd(25)}  ${about}`),
+  ].join('\n');
+}
