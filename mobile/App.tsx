@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { RootNavigator } from './app/RootNavigator';
 import { SignInPrompt } from './components/auth/SignInPrompt';
 import { WatchUpkeep } from './components/deck/WatchUpkeep';
+import { LockGate, WhileUnlocked } from './components/lock/LockGate';
 import { Recoverable } from './components/shell/Recoverable';
 import { SavingNotice } from './components/shell/SavingNotice';
 import { StartupGate } from './components/shell/StartupGate';
@@ -25,11 +26,15 @@ export function App({ services }: { services: AppServices }): ReactNode {
           <View role="main" style={styles.column}>
             <Recoverable>
               <StartupGate>
-                <SavingNotice />
-                <WatchUpkeep />
-                <RootNavigator />
-                <SignInPrompt />
-                <ToastHost />
+                <LockGate>
+                  <SavingNotice />
+                  <WatchUpkeep />
+                  <RootNavigator />
+                  <SignInPrompt />
+                  <WhileUnlocked>
+                    <ToastHost />
+                  </WhileUnlocked>
+                </LockGate>
               </StartupGate>
             </Recoverable>
           </View>

@@ -35,6 +35,8 @@ export default withRoomForVotes({
   },
   android: {
     package: APP_ID,
+    // expo-screen-capture asks for it to detect screenshots, which we don't do.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
     adaptiveIcon: {
       foregroundImage: image('adaptive-icon.png'),
       monochromeImage: image('monochrome-icon.png'),
@@ -51,6 +53,15 @@ export default withRoomForVotes({
   plugins: [
     ['expo-splash-screen', { image: image('splash-icon.png'), imageWidth: 160, backgroundColor: BLACK }],
     'expo-font',
+    ['expo-local-authentication', { faceIDPermission: 'Reelbout uses Face ID to unlock the app.' }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Reelbout uses the photo you choose as your profile picture.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     'expo-web-browser',
   ],
   extra: { serverUrl },

@@ -4,6 +4,7 @@ import { createURL } from 'expo-linking';
 import { useMemo, type ReactNode } from 'react';
 import { Recoverable } from '../components/shell/Recoverable';
 import { colors } from '../constants/theme';
+import { useLinksAfterUnlock } from '../hooks/lock/useLinksAfterUnlock';
 import { useAppSelector, useServices } from '../store/hooks';
 import { authScreens, resumedSetUp } from './auth/screens';
 import { discoverScreens } from './discover/screens';
@@ -62,10 +63,16 @@ const documentTitle = { formatter: () => 'Reelbout' };
 
 export function RootNavigator(): ReactNode {
   const { serverUrl } = useServices();
+  const links = useLinksAfterUnlock();
   // A link opens on top of the tabs, so Back works and onboarding is not in the way.
   const linking = useMemo(
-    () => ({ enabled: true, prefixes: [createURL('/'), serverUrl], config: { initialRouteName: 'Tabs' } }),
-    [serverUrl],
+    () => ({
+      ...links,
+      enabled: true,
+      prefixes: [createURL('/'), serverUrl],
+      config: { initialRouteName: 'Tabs' },
+    }),
+    [links, serverUrl],
   );
   return <Navigation theme={theme} linking={linking} documentTitle={documentTitle} />;
 }

@@ -1,4 +1,6 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import type { BillingService } from './billing';
+import type { LockService } from './lockService';
 
 export type KeyValueStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'getItem' | 'multiSet' | 'multiRemove'>;
 
@@ -13,6 +15,8 @@ export interface AppServices {
   serverUrl: string;
   storage: KeyValueStorage;
   tokenVault: TokenVault;
+  lock: LockService;
+  billing?: BillingService;
   /** The device's IANA time zone. */
   timeZone: () => string | null;
   /** The device's clock, in milliseconds. */

@@ -4,6 +4,7 @@ import { countrySchema } from '@reelbout/core';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { AppServices } from './appServices';
+import { biometricLock } from './biometricLock';
 import { tokenVault } from './tokenVault';
 
 /** The real services. A browser always calls the origin that served the app. */
@@ -14,6 +15,7 @@ export function createDeviceServices(phoneServerUrl: string | undefined): AppSer
     serverUrl,
     storage: AsyncStorage,
     tokenVault,
+    lock: biometricLock,
     timeZone: () => getCalendars()[0]?.timeZone ?? null,
     now: () => Date.now(),
     country: countrySchema.catch('US').parse(getLocales()[0]?.regionCode),

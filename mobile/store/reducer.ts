@@ -3,6 +3,7 @@ import { api } from '../services/api';
 import { canonSlice } from './slices/canon';
 import { connectionSlice } from './slices/connection';
 import { deckSlice } from './slices/deck';
+import { lockSlice } from './slices/lock';
 import { marksSlice } from './slices/marks';
 import { onboardingSlice } from './slices/onboarding';
 import { outboxSlice } from './slices/outbox';
@@ -21,6 +22,7 @@ const slices = combineSlices(
   canonSlice,
   connectionSlice,
   deckSlice,
+  lockSlice,
   marksSlice,
   onboardingSlice,
   outboxSlice,

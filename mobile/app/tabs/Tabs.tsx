@@ -5,6 +5,7 @@ import { colors, fonts } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { DeckScreen } from './DeckScreen';
 import { DiscoverScreen } from './DiscoverScreen';
+import { ProfileScreen } from './ProfileScreen';
 import { RankScreen } from './RankScreen';
 
 const withIcon = (filled: IconName, outlined: IconName): BottomTabNavigationOptions => ({
@@ -38,5 +39,6 @@ export const Tabs = createBottomTabNavigator({
       linking: 'discover',
       options: withIcon('compass', 'compass-outline'),
     },
+    Profile: { screen: ProfileScreen, linking: 'profile', options: withIcon('person', 'person-outline') },
   },
 });

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_COLUMN_WIDTH, radius, space } from '../../constants/theme';
+import { useAppSelector } from '../../store/hooks';
+import { selectLocked } from '../../store/slices/lock';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -16,8 +18,11 @@ interface Props {
 /** A panel over the foot of the screen. Render it only while it is open. */
 export function Sheet({ heading, message, onClose, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  // A Modal is drawn above everything, the lock screen included.
+  const locked = useAppSelector(selectLocked);
   return (
     <Modal
+      visible={!locked}
       transparent
       animationType="fade"
       aria-label={heading}

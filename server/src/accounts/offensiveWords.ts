@@ -18,13 +18,17 @@ const unmistakable = new RegExpMatcher({
 });
 
 /** In the dictionary, but also people's names or words from well-known titles. */
-const INNOCENT =
-  /^(abo|abeed|ass(er|ing)?|bastards?|cock(s|er|ing)?|cumm?ings?|dick(s|y|er|es)?|dykes?|felch|fuku?|hookers?|kike|negros?|phu[ck]|scat|semen|sex(y|es)?)$/i;
+const INNOCENT = new Set(
+  `abo abeed ass asser asses assing bastard bastards cock cocker cocking cocks cum cuming cumming cummings
+  dick dicker dickes dicks dicky dik dyke dykes fack feck felch fick ficker fock focker fockers fu fuk fuku
+  hooker hookers kike negro phuc phuk scat semen sex sexes sexy tit`.split(/\s+/),
+);
 
 const ENDING = /^(.?(ing|ers?|ed|y)|e?s|head|hole|face|bag)?\d*$/i;
 
 function isOffensiveWord(word: string): boolean {
-  if (INNOCENT.test(word.replace(/\d+$/, ''))) return false;
+  const stem = word.replace(/\d+$/, '');
+  if (!stem || INNOCENT.has(stem.toLowerCase())) return false;
   // Only a whole word counts, which spares Hitchcock, Dickens and Yamashita.
   return dictionary
     .getAllMatches(word)

@@ -1,4 +1,4 @@
-import type { User, UserChanges } from '@reelbout/core';
+import { syncChannel, type User, type UserChanges } from '@reelbout/core';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Database } from '../platform/database';
@@ -57,7 +57,7 @@ function explainTakenHandle(error: Error): never {
 }
 
 export async function changeUser(
-  { db }: Context,
+  { db, live }: Context,
   uid: string,
   changes: UserChanges,
   onGoingPublic: AccountHook[],
@@ -78,6 +78,7 @@ export async function changeUser(
       afterCommit: await runHooks(before.private && !user.private ? onGoingPublic : [], tx, uid),
     };
   });
+  live.publish(syncChannel, uid, {});
   await afterCommit();
   return user;
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { AVATAR_PIXELS, type User } from '@reelbout/core';
+import { AVATAR_PIXELS, syncChannel, type User } from '@reelbout/core';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
-import type { Database } from '../platform/database';
+import type { Context } from '../platform/context';
 import { ApiError } from '../platform/errors';
 import { media } from './tables';
 
@@ -34,8 +34,8 @@ export async function encodeAvatar(upload: Buffer): Promise<Buffer> {
 }
 
 /** Replaces the member's avatar, or with null removes it. */
-export function storeAvatar(db: Database, uid: string, image: Buffer | null): Promise<User> {
-  return db.transaction(async (tx) => {
+export async function storeAvatar({ db, live }: Context, uid: string, image: Buffer | null): Promise<User> {
+  const changed = await db.transaction(async (tx) => {
     const user = await lockUser(tx, uid);
     const avatar = image && { id: randomUUID(), uid, image };
     const avatarId = avatar?.id ?? null;
@@ -44,4 +44,6 @@ export function storeAvatar(db: Database, uid: string, image: Buffer | null): Pr
     await tx.update(users).set({ avatarId }).where(eq(users.uid, uid));
     return { ...user, avatarId };
   });
+  live.publish(syncChannel, uid, {});
+  return changed;
 }

@@ -21,10 +21,10 @@ export function mediaFeature(context: Context): Feature {
       route(accountEndpoints.uploadAvatar, async ({ viewer, request, response }) => {
         await limitUploads(viewer.uid);
         const image = await encodeAvatar(await readUpload(request, response));
-        const user = await storeAvatar(db, viewer.uid, image);
+        const user = await storeAvatar(context, viewer.uid, image);
         return { url: mediaUrl(settings.PUBLIC_URL, user.avatarId!), user };
       }),
-      route(accountEndpoints.removeAvatar, ({ viewer }) => storeAvatar(db, viewer.uid, null)),
+      route(accountEndpoints.removeAvatar, ({ viewer }) => storeAvatar(context, viewer.uid, null)),
       route(accountEndpoints.media, async ({ input, response }) => {
         const [avatar] = await db.select({ image: media.image }).from(media).where(eq(media.id, input.id));
         if (!avatar) throw notFound('There is no such image.');
