@@ -3,6 +3,8 @@ import { api } from '../services/api';
 import { canonSlice } from './slices/canon';
 import { connectionSlice } from './slices/connection';
 import { deckSlice } from './slices/deck';
+import { importJobSlice } from './slices/importJob';
+import { importRunSlice } from './slices/importRun';
 import { lockSlice } from './slices/lock';
 import { marksSlice } from './slices/marks';
 import { onboardingSlice } from './slices/onboarding';
@@ -22,6 +24,8 @@ const slices = combineSlices(
   canonSlice,
   connectionSlice,
   deckSlice,
+  importJobSlice,
+  importRunSlice,
   lockSlice,
   marksSlice,
   onboardingSlice,

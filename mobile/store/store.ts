@@ -3,6 +3,7 @@ import { api, tokenRefused } from '../services/api';
 import type { AppServices } from '../services/appServices';
 import { createHttpClient } from '../services/http';
 import { createLive } from '../services/live';
+import { runImports } from './history/importRunner';
 import { rootReducer } from './reducer';
 import { keepCanonFitted } from './refit';
 import { createKeptReads } from './saving/keptReads';
@@ -41,6 +42,7 @@ export function createAppStore(services: AppServices): AppStore {
 
   listeners.startListening({ predicate: () => true, effect: () => tools.saver.noteChange() });
   keepCanonFitted(listeners.startListening);
+  runImports(listeners.startListening);
   rememberReceivedTitles(listeners.startListening);
   syncOnChanges(listeners.startListening);
   settleDoneWrites(listeners.startListening);

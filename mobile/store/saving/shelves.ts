@@ -1,5 +1,6 @@
 import { titleSchema } from '@reelbout/core';
 import * as z from 'zod';
+import { importShelf } from './importShelf';
 import { marksShelf } from './marksShelf';
 import { outboxShelf } from './outboxShelf';
 import { preferencesShelf } from './preferencesShelf';
@@ -16,6 +17,7 @@ export const OWNER_SHELVES: Shelf[] = [
   syncShelf,
   outboxShelf,
   preferencesShelf,
+  importShelf,
   wholeShelf('recentTitles', z.array(titleSchema)),
   deckShelf,
   watchFactsShelf,
