@@ -21,6 +21,9 @@ test('Discover opens with one call, and its hero and rails work by mouse and key
   stack.tmdb.calls.length = 0;
   await page.goto('/discover');
   await expect(button(page, /^Number 1,/)).toBeVisible();
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.x > innerWidth || image.naturalWidth > 0),
+  );
   await inspect(page, 'discover');
   expect(calls).toHaveLength(1);
   expect(stack.tmdb.calls).toEqual([]);

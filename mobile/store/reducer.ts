@@ -11,6 +11,7 @@ import { onboardingSlice } from './slices/onboarding';
 import { outboxSlice } from './slices/outbox';
 import { preferencesSlice } from './slices/preferences';
 import { recentTitlesSlice } from './slices/recentTitles';
+import { reelsSlice } from './slices/reels';
 import { savedDataOpened, savingSlice } from './slices/saving';
 import { sessionSlice } from './slices/session';
 import { signInPromptSlice } from './slices/signInPrompt';
@@ -32,6 +33,7 @@ const slices = combineSlices(
   outboxSlice,
   preferencesSlice,
   recentTitlesSlice,
+  reelsSlice,
   savingSlice,
   sessionSlice,
   signInPromptSlice,

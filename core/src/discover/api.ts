@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { countrySchema, titleCardSchema, titleIdSchema, trailerSchema } from '../titles/title';
 
-export const trailerCardSchema = titleCardSchema.extend({ trailers: z.array(trailerSchema) });
+const trailerCardSchema = titleCardSchema.extend({ trailers: z.array(trailerSchema) });
 export type TrailerCard = z.infer<typeof trailerCardSchema>;
 
 /** Ids of the answer's `titles`, or null when the section could not be loaded. */

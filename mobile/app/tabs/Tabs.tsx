@@ -7,6 +7,7 @@ import { DeckScreen } from './DeckScreen';
 import { DiscoverScreen } from './DiscoverScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { RankScreen } from './RankScreen';
+import { ReelsScreen } from './ReelsScreen';
 
 const withIcon = (filled: IconName, outlined: IconName): BottomTabNavigationOptions => ({
   tabBarIcon: ({ focused }) => (
@@ -39,6 +40,7 @@ export const Tabs = createBottomTabNavigator({
       linking: 'discover',
       options: withIcon('compass', 'compass-outline'),
     },
+    Reels: { screen: ReelsScreen, linking: 'reels', options: withIcon('film', 'film-outline') },
     Profile: { screen: ProfileScreen, linking: 'profile', options: withIcon('person', 'person-outline') },
   },
 });

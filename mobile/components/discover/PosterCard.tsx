@@ -7,6 +7,7 @@ import { RankDisc } from '../ranking/RankDisc';
 import { describeTitle } from '../title/describe';
 import { Poster } from '../title/Poster';
 import { Tappable, Text } from '../ui';
+import { RAIL_POSTER_WIDTH } from './sections';
 
 export function PosterCard({
   title,
@@ -25,10 +26,10 @@ export function PosterCard({
       style={{ width, gap: space.sm }}
     >
       <Poster title={title} width={width}>
-        {place !== undefined && <RankDisc rank={place} size={30} />}
+        {place !== undefined && <RankDisc rank={place} size={Math.round(width / 4)} />}
       </Poster>
       <View>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={width < RAIL_POSTER_WIDTH ? 2 : 1}>
           {title.name}
         </Text>
         <Text variant="caption" color="muted">

@@ -37,8 +37,8 @@ export function Rail<Item extends { id: string }>({
     <View role="region" aria-label={heading} style={styles.rail}>
       <View style={styles.heading}>
         <SectionHeading variant="heading" title={heading} action={empty ? undefined : seeAll} />
-        {empty && fallback}
       </View>
+      {empty && <View style={styles.fallback}>{fallback}</View>}
       <View
         onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
         onPointerLeave={() => setHovered(false)}
@@ -81,7 +81,8 @@ export function Rail<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   rail: { gap: space.sm },
-  heading: { gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  fallback: { paddingHorizontal: space.lg },
+  heading: { paddingLeft: space.lg, paddingRight: space.sm },
   cards: { paddingLeft: space.lg, paddingRight: space.xs },
   arrow: { position: 'absolute', top: '50%', marginTop: -TOUCH_SIZE },
 });

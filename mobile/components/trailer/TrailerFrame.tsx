@@ -7,7 +7,7 @@ import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { hideToast } from '../../store/slices/toast';
 import { Backdrop } from '../title/Backdrop';
-import { Button, Text } from '../ui';
+import { Banner, Button } from '../ui';
 import { TrailerPlayer } from './TrailerPlayer';
 import { playerHeight, watchPageUrl, type TrailerEvent } from './youtube';
 
@@ -20,6 +20,8 @@ interface Props {
   title: Pick<TrailerCard, 'trailers' | 'backdropPath'>;
   /** Whether it plays as soon as it is mounted. */
   autoplay: boolean;
+  /** Only the backdrop, with no button to start it. */
+  idle?: boolean;
   muted?: boolean;
   onStop?: (event: TrailerEvent) => void;
 }
@@ -28,6 +30,7 @@ interface Props {
 export function TrailerFrame({
   title: { trailers, backdropPath },
   autoplay,
+  idle,
   muted,
   onStop,
 }: Props): ReactNode {
@@ -43,6 +46,10 @@ export function TrailerFrame({
     dispatch(hideToast());
     setStage(0);
   };
+  const remedy =
+    stage === 'refused'
+      ? { label: 'Watch on YouTube', onPress: () => openBrowserAsync(watchPageUrl(trailers[0].youtubeKey)) }
+      : { label: 'Try again', onPress: play };
   const onEvent = (event: TrailerEvent): void => {
     if (event === 'refused' && typeof stage === 'number' && trailers[stage + 1]) return setStage(stage + 1);
     setStage(event);
@@ -60,33 +67,17 @@ export function TrailerFrame({
           onEvent={onEvent}
         />
       )}
-      {!playing && trailers.length > 0 && (
-        <View style={[styles.centre, trouble !== undefined && styles.dimmed]}>
-          {trouble && (
-            <Text role="alert" centered>
-              {trouble}
-            </Text>
-          )}
-          {stage === 'refused' ? (
-            <Button
-              icon="logo-youtube"
-              label="Watch on YouTube"
-              onPress={() => openBrowserAsync(watchPageUrl(trailers[0].youtubeKey))}
-            />
-          ) : (
-            <Button
-              icon={trouble ? 'refresh' : 'play'}
-              label={trouble ? 'Try again' : 'Play trailer'}
-              onPress={play}
-            />
-          )}
+      {!playing && !trouble && !idle && trailers.length > 0 && (
+        <View style={styles.centre}>
+          <Button icon="play" label="Play trailer" onPress={play} />
         </View>
       )}
+      {trouble && <Banner icon="logo-youtube" text={trouble} action={remedy} style={styles.trouble} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
-  dimmed: { backgroundColor: colors.scrim },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  trouble: { marginTop: 'auto', paddingLeft: space.lg, borderRadius: 0, backgroundColor: colors.scrim },
 });

@@ -1,5 +1,6 @@
 import { titleSchema } from '@reelbout/core';
 import * as z from 'zod';
+import { reelsSchema } from '../slices/reels';
 import { importShelf } from './importShelf';
 import { marksShelf } from './marksShelf';
 import { outboxShelf } from './outboxShelf';
@@ -21,6 +22,7 @@ export const OWNER_SHELVES: Shelf[] = [
   wholeShelf('recentTitles', z.array(titleSchema)),
   deckShelf,
   watchFactsShelf,
+  wholeShelf('reels', reelsSchema),
 ];
 
 /** Saved once for the device, whoever uses it. */
