@@ -16,6 +16,8 @@ test('Discover opens with one call, and its hero and rails work by mouse and key
   stack,
 }) => {
   const trending = await sectionOf(stack, 'trending');
+  const titles = async () => (await stack.guest.call(discoverEndpoints.page, {})).titles;
+  await expect.poll(async () => (await titles()).every((title) => title.trailers.length > 0)).toBe(true);
   const calls = [];
   page.on('request', (request) => /\/api\/(discover|titles)/.test(request.url()) && calls.push(request));
   stack.tmdb.calls.length = 0;

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { genreLabels, type TitleCard } from '@reelbout/core';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { colors, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { Backdrop } from '../title/Backdrop';
 import { describeTitle } from '../title/describe';
 import { Text } from '../ui';
@@ -27,12 +26,7 @@ export function HeroSlide({
       onPress={() => navigation.navigate('Title', { titleId: title.id })}
       style={[styles.slide, { width, height }]}
     >
-      <Backdrop path={title.backdropPath} />
-      <LinearGradient
-        colors={[colors.clear, colors.scrim]}
-        locations={[0.45, 0.9]}
-        style={StyleSheet.absoluteFill}
-      />
+      <Backdrop path={title.backdropPath} size="w1280" shade="deep" />
       <Text variant={title.name.length > 32 ? 'heading' : 'display'} centered numberOfLines={3}>
         {title.name}
       </Text>

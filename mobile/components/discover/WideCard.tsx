@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TrailerCard } from '@reelbout/core';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
@@ -21,12 +20,7 @@ export function WideCard({ title, width }: { title: TrailerCard; width: number }
       onPress={() => navigation.navigate('Trailer', { titleId: title.id })}
       style={[styles.card, { width, minHeight: width * 0.62 }]}
     >
-      <Backdrop path={title.backdropPath} />
-      <LinearGradient
-        colors={[colors.clear, colors.scrim]}
-        locations={[0.45, 0.85]}
-        style={StyleSheet.absoluteFill}
-      />
+      <Backdrop path={title.backdropPath} shade="deep" />
       <View style={layout.row}>
         <View style={layout.fill}>
           <Text variant="strong" numberOfLines={1}>
