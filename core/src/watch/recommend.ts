@@ -5,12 +5,13 @@ import { tasteReason } from './tasteReason';
 
 const DAY_MS = 86_400_000;
 const STEADY_SEEDS = 6;
-const FAME_WEIGHT = 0.8;
-const SIMILAR_WEIGHT = 0.8;
-const SERVICES_BOOST = 0.8;
+const FAME_WEIGHT = 1.2;
+const SIMILAR_WEIGHT = 1.2;
+const ERA_WEIGHT = 0.7;
+const SERVICES_BOOST = 1.5;
 /** What a title loses when every pick so far has its genres, or its type. */
-const SAME_GENRE_COST = 1;
-const SAME_TYPE_COST = 4;
+const SAME_GENRE_COST = 4;
+const SAME_TYPE_COST = 5;
 
 export interface Viewing {
   country: string;
@@ -54,11 +55,18 @@ export function isReleased({ releaseDate }: Pick<TitleCard, 'releaseDate'>, toda
   return releaseDate !== null && releaseDate <= today;
 }
 
+/** How many seen titles came out within a year of this one. */
+function seenFromEra({ seenYears, seenCount }: Taste, { year }: Prospect): number {
+  const era = year ? [year - 1, year, year + 1] : [];
+  return seenCount * era.reduce((sum, each) => sum + (seenYears.get(each) ?? 0), 0);
+}
+
 /** The taste score, plus what makes a user likelier to watch a title at all. */
 function appealOf(taste: Taste, title: Prospect): number {
   return (
     tasteScore(taste, title) +
     FAME_WEIGHT * Math.log1p(title.crowdVotes ?? 0) +
+    ERA_WEIGHT * Math.log1p(seenFromEra(taste, title)) +
     SIMILAR_WEIGHT * Math.sqrt(title.similarTo?.length ?? 0) +
     (title.onServices ? SERVICES_BOOST : 0)
   );

@@ -4,10 +4,10 @@ import { comparableGenres } from '../titles/genres';
 import type { Title } from '../titles/title';
 
 // Scores are in points of TMDB's ten-point scale.
-const TYPICAL_AVERAGE = 6.5;
-const CROWD_PRIOR_VOTES = 300;
+const TYPICAL_AVERAGE = 6;
+const CROWD_PRIOR_VOTES = 500;
 /** The distance from the bottom of a canon to its top. */
-const CANON_SPAN = 6;
+const CANON_SPAN = 7;
 const LEAN_PRIOR_TITLES = 8;
 const FAVOURITE_GENRE_BOOST = 0.2;
 const SIMILAR_BOOST = 0.2;
@@ -23,18 +23,21 @@ export interface Taste {
   /** How much higher than the crowd the user ranks a genre or a decade. */
   genreLeans: ReadonlyMap<number, number>;
   decadeLeans: ReadonlyMap<number, number>;
+  seenCount: number;
+  /** For each year, the share of the seen titles that came out in it. */
+  seenYears: ReadonlyMap<number, number>;
 }
 
 /** A title, with what is known of its ties to the user. */
 export type Prospect = Title & { similarTo?: readonly string[]; onServices?: boolean };
 
 export const isTopTier = ({ tier }: CanonEntry): boolean => tier === 'S' || tier === 'A';
-export const genresOf = (title: Title): number[] => comparableGenres(title.genres);
+export const genresOf = ({ type, genres }: Title): number[] =>
+  type === 'tv' ? comparableGenres(genres) : genres;
 export const decadesOf = ({ year }: Title): number[] => (year ? [year - (year % 10)] : []);
 
-const mean = (values: number[]): number => values.reduce((sum, each) => sum + each, 0) / (values.length || 1);
 const meanAt = (table: ReadonlyMap<number, number>, keys: number[]): number =>
-  mean(keys.map((key) => table.get(key) ?? 0));
+  keys.reduce((sum, key) => sum + (table.get(key) ?? 0), 0) / (keys.length || 1);
 
 /** The crowd's average, trusted as far as its count allows. */
 export function crowdScore({ crowdAverage = 0, crowdVotes = 0 }: Title): number {
@@ -65,10 +68,10 @@ function heightsOf(entries: CanonEntry[]): number[] {
   return heights;
 }
 
-function genreShares(entries: CanonEntry[]): Map<number, number> {
+function sharesOf(entries: CanonEntry[], keysOf: (title: Title) => number[]): Map<number, number> {
   const shares = new Map<number, number>();
-  for (const genre of entries.flatMap(({ title }) => genresOf(title))) {
-    shares.set(genre, (shares.get(genre) ?? 0) + 1 / entries.length);
+  for (const key of entries.flatMap(({ title }) => keysOf(title))) {
+    shares.set(key, (shares.get(key) ?? 0) + 1 / entries.length);
   }
   return shares;
 }
@@ -77,7 +80,7 @@ export function learnTaste({ entries }: Pick<Canon, 'entries'>): Taste {
   const ranked = entries.filter(({ votes }) => votes > 0);
   const genres = ranked.map(({ title }) => genresOf(title));
   const crowd = ranked.map(({ title }) => crowdScore(title));
-  const crowdMean = mean(crowd);
+  const crowdMean = crowd.reduce((sum, score) => sum + score, 0) / crowd.length;
   const surprises = heightsOf(ranked).map((height, index) => height * CANON_SPAN - crowd[index] + crowdMean);
   const genreLeans = leansOf(genres, surprises);
   const decadeLeans = leansOf(
@@ -90,10 +93,12 @@ export function learnTaste({ entries }: Pick<Canon, 'entries'>): Taste {
     topTiers.length > 0 ? topTiers : entries.filter(({ displayScore }) => displayScore >= AVERAGE_SCORE);
   return {
     favourites: new Map(favourites.map((entry) => [entry.titleId, entry])),
-    favouriteGenres: genreShares(favourites),
+    favouriteGenres: sharesOf(favourites, genresOf),
     genreChampions: new Map(topTiers.map((entry) => [genresOf(entry.title)[0], entry] as const).reverse()),
     genreLeans,
     decadeLeans,
+    seenCount: entries.length,
+    seenYears: sharesOf(entries, ({ year }) => (year ? [year] : [])),
   };
 }
 
@@ -102,7 +107,7 @@ export function tasteScore(taste: Taste, title: Prospect): number {
   const genres = genresOf(title);
   return (
     crowdScore(title) +
-    meanAt(taste.genreLeans, genres) +
+    meanAt(taste.genreLeans, genres) * Math.sqrt(genres.length) +
     meanAt(taste.decadeLeans, decadesOf(title)) +
     FAVOURITE_GENRE_BOOST * meanAt(taste.favouriteGenres, genres) +
     SIMILAR_BOOST * Math.sqrt(title.similarTo?.length ?? 0)

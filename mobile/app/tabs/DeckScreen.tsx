@@ -34,5 +34,5 @@ export function DeckScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm, overflow: 'hidden' },
-  table: { flex: 1, zIndex: 1, marginBottom: space.xs },
+  table: { flex: 1, zIndex: 1, marginVertical: space.xs },
 });

@@ -51,11 +51,7 @@ export function WatchlistScreen(): ReactNode {
             heading={services.length > 0 ? 'None on your services' : 'Where do you stream?'}
             message="Choose the services that you have, to see what you can watch at no extra cost."
           >
-            <Button
-              variant="plain"
-              label="Choose services"
-              onPress={() => navigation.navigate('Services' as never)}
-            />
+            <Button variant="plain" label="Choose services" onPress={() => navigation.navigate('Services')} />
           </EmptyState>
         }
         ListFooterComponent={<Credits />}

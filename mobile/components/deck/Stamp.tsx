@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderWidth: 3,
     borderRadius: radius.card,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.background,
     pointerEvents: 'none',
   },
   word: { textTransform: 'uppercase', letterSpacing: 1 },

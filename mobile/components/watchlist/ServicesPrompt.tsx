@@ -13,7 +13,7 @@ export function ServicesPrompt({ style }: { style?: ViewStyle }): ReactNode {
       style={style}
       icon="tv"
       text="Where do you stream?"
-      action={{ label: 'Choose services', onPress: () => navigation.navigate('Services' as never) }}
+      action={{ label: 'Choose services', onPress: () => navigation.navigate('Services') }}
     />
   );
 }

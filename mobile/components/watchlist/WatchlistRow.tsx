@@ -1,8 +1,10 @@
 import { isOut, type WatchlistTitle } from '@reelbout/core';
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useWatchlistActions } from '../../hooks/watch/useWatchlistActions';
 import { TitleRow } from '../title/TitleRow';
-import { IconButton, Text } from '../ui';
+import { IconButton, layout, Text } from '../ui';
 import { StreamingLine } from './StreamingLine';
 
 interface Props {
@@ -13,12 +15,13 @@ interface Props {
 
 export const WatchlistRow = memo(function WatchlistRow({ title, today, fetching }: Props): ReactNode {
   const { markSeen, remove } = useWatchlistActions(title);
+  const wide = useColumnWidth() >= 360;
   const out = isOut(title, today);
   return (
     <TitleRow
       title={title}
       trailing={
-        <>
+        <View style={wide && layout.row}>
           <IconButton
             icon="eye-outline"
             fill="glass"
@@ -26,7 +29,7 @@ export const WatchlistRow = memo(function WatchlistRow({ title, today, fetching 
             onPress={markSeen}
           />
           <IconButton icon="close" color="muted" label={`Remove ${title.name}`} onPress={remove} />
-        </>
+        </View>
       }
     >
       {out && title.offers ? (

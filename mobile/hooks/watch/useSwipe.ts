@@ -6,6 +6,7 @@ import { headingOf, SWIPE_DISTANCE } from '../../components/deck/answers';
 import { MAX_COLUMN_WIDTH } from '../../constants/theme';
 import { useAppDispatch } from '../../store/hooks';
 import { cardHeld, type DeckAnswer } from '../../store/slices/deck';
+import { releaseCard } from '../../store/watch/dealDeck';
 
 /** A flick counts as far as it would carry the card in this time. */
 const FLICK_SECONDS = 0.12;
@@ -49,15 +50,16 @@ export function useSwipe({ onTop, answer, onAnswer, onTap }: Options): Swipe {
   }, [x, y, presence, place, answer]);
 
   // A card that is taken away in mid-drag never hears its gesture end.
-  useEffect(() => (onTop ? () => void dispatch(cardHeld(false)) : undefined), [dispatch, onTop]);
-  const hold = (held: boolean): void => void dispatch(cardHeld(held));
+  useEffect(() => (onTop ? () => void dispatch(releaseCard()) : undefined), [dispatch, onTop]);
+  const hold = (): void => void dispatch(cardHeld(true));
+  const release = (): void => void dispatch(releaseCard());
 
   const gesture = Gesture.Pan()
     .enabled(onTop)
     .onBegin(() => dragged.set(false))
     .onStart(() => {
       dragged.set(true);
-      scheduleOnRN(hold, true);
+      scheduleOnRN(hold);
     })
     .onUpdate(({ translationX, translationY }) => {
       x.set(translationX);
@@ -80,7 +82,7 @@ export function useSwipe({ onTop, answer, onAnswer, onTap }: Options): Swipe {
         x.set(withSpring(0));
         y.set(withSpring(0));
       }
-      scheduleOnRN(hold, false);
+      scheduleOnRN(release);
     });
 
   // A browser ends a mouse drag with a click.

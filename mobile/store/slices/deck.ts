@@ -26,16 +26,8 @@ interface DeckState {
   day?: DeckDay;
   dealing?: boolean;
   failure?: ApiFailure;
-  /** While a finger holds a card, a new deal waits. */
+  /** While a finger holds a card, the deck stays as it is. */
   held?: boolean;
-  waiting?: Deal;
-}
-
-function layOutWaitingDeal(state: DeckState): void {
-  const { day, waiting, held } = state;
-  if (!waiting || held) return;
-  state.day = { ...waiting, swipes: day?.date === waiting.date ? day.swipes : [] };
-  state.waiting = undefined;
 }
 
 export const deckSlice = createSlice({
@@ -45,15 +37,14 @@ export const deckSlice = createSlice({
     dealStarted(state) {
       state.dealing = true;
     },
-    dealEnded(state, { payload }: PayloadAction<{ deal?: Deal; failure?: ApiFailure }>) {
+    dealEnded(state, { payload: { deal, failure } }: PayloadAction<{ deal?: Deal; failure?: ApiFailure }>) {
       state.dealing = false;
-      state.failure = payload.failure;
-      state.waiting = payload.deal;
-      layOutWaitingDeal(state);
+      state.failure = failure;
+      if (!deal || state.held) return;
+      state.day = { ...deal, swipes: state.day?.date === deal.date ? state.day.swipes : [] };
     },
     cardHeld(state, { payload }: PayloadAction<boolean>) {
       state.held = payload;
-      layOutWaitingDeal(state);
     },
     cardSwiped({ day }, { payload }: PayloadAction<Swipe>) {
       day?.swipes.push(payload);

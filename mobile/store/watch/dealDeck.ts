@@ -4,7 +4,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { lookUpTitles } from '../../services/watchApi';
 import { selectCanonLoaded } from '../slices/canon';
-import { dealEnded, dealStarted } from '../slices/deck';
+import { cardHeld, dealEnded, dealStarted } from '../slices/deck';
 import { selectOwner } from '../slices/saving';
 import type { AppThunk, RootState } from '../types';
 import { gatherCandidates } from './candidatePool';
@@ -44,9 +44,9 @@ function corrected(shortlist: Candidate[], { titles, gone }: TitleLookup, servic
 export function dealDeck(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { now }) => {
     const state = getState();
-    const { day, dealing, waiting } = state.deck;
+    const { day, dealing, held } = state.deck;
     const standing = isOutdated(state, now()) ? undefined : day;
-    if (dealing || waiting || !selectCanonLoaded(state) || (standing && !standing.short)) return;
+    if (dealing || held || !selectCanonLoaded(state) || (standing && !standing.short)) return;
     const ownerChanged = (): boolean => selectOwner(getState()) !== selectOwner(state);
     const [taste, viewing, kept] = [selectTaste(state), dispatch(readViewing()), standing?.cards ?? []];
 
@@ -75,6 +75,15 @@ export function dealDeck(): AppThunk<Promise<void>> {
     const deal =
       short && added.length === 0 ? undefined : { date: standing?.date ?? viewing.today, cards, short };
     dispatch(dealEnded({ deal, failure: short ? failure : undefined }));
+  };
+}
+
+/** Lets go of a card, and makes the deal that it held up, if any. */
+export function releaseCard(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!getState().deck.held) return;
+    dispatch(cardHeld(false));
+    await dispatch(dealDeck());
   };
 }
 

@@ -72,7 +72,7 @@ export function refreshFacts(): AppThunk<Promise<void>> {
       dispatch(keepFacts(data, country));
 
       // The server goes on fetching what it missed, so asking again helps while that makes headway.
-      const headway = !data.stale && data.missing.length < ids.length;
+      const headway = data.missing.length < ids.length;
       const coming = new Set(headway ? data.missing : []);
       for (const id of ids) if (!coming.has(id)) tried.add(country + id);
       if (data.missing.length > coming.size) failure = INCOMPLETE;

@@ -11,6 +11,8 @@ import { nullIfUnavailable, TitlesUnavailable } from '../titles/errors';
 /** Keeps out daily soaps and titles that are popular only for being announced. */
 const MIN_VOTES = 100;
 
+export type CandidateLists = Pick<TitleCatalog, 'discover' | 'recommendations'>;
+
 interface Source {
   list: Promise<TitleList & { more?: boolean }>;
   seed?: string;
@@ -18,7 +20,7 @@ interface Source {
 }
 
 function sourcesOf(
-  catalog: TitleCatalog,
+  catalog: CandidateLists,
   { seeds, genres, country, services, page }: CandidateQuery,
 ): Source[] {
   const sources: Source[] = [...new Set(seeds)].map((seed) => ({
@@ -41,7 +43,7 @@ function sourcesOf(
 }
 
 /** Merges whichever of TMDB's lists arrive. It fails only when TMDB's failure leaves nothing. */
-export async function findCandidates(catalog: TitleCatalog, query: CandidateQuery): Promise<CandidatePage> {
+export async function findCandidates(catalog: CandidateLists, query: CandidateQuery): Promise<CandidatePage> {
   const sources = sourcesOf(catalog, query);
   const lists = await Promise.all(sources.map(({ list }) => list.catch(nullIfUnavailable)));
   const candidates = new Map<string, Candidate>();
