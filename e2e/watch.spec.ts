@@ -81,7 +81,10 @@ test('the last card has its poster without a connection', async ({ page, context
   await topName(page);
   await page.waitForFunction(() => {
     const saved = Object.entries(localStorage).find(([key]) => key.includes('/deck/'))?.[1];
-    const fetched = performance.getEntriesByType('resource').map(({ name }) => name).join();
+    const fetched = performance
+      .getEntriesByType('resource')
+      .map(({ name }) => name)
+      .join();
     return saved && JSON.parse(saved).data.cards.every(({ title }) => fetched.includes(title.posterPath));
   });
   await context.setOffline(true);
