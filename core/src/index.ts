@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './api';
 export * from './discover';
 export * from './history';
+export * from './lists';
 export * from './notifications';
 export * from './people';
 export * from './ranking';

@@ -32,6 +32,54 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_handle_unique" UNIQUE("handle")
 );
 --> statement-breakpoint
+CREATE TABLE "list_members" (
+	"list_id" uuid NOT NULL,
+	"uid" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "list_members_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"scores" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"unseen_ids" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "list_members_list_id_uid_pk" PRIMARY KEY("list_id","uid")
+);
+--> statement-breakpoint
+CREATE TABLE "list_removals" (
+	"list_id" uuid NOT NULL,
+	"uid" uuid NOT NULL,
+	CONSTRAINT "list_removals_list_id_uid_pk" PRIMARY KEY("list_id","uid")
+);
+--> statement-breakpoint
+CREATE TABLE "list_titles" (
+	"list_id" uuid NOT NULL,
+	"title_id" text NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "list_titles_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"title" jsonb NOT NULL,
+	"added_by" uuid,
+	CONSTRAINT "list_titles_list_id_title_id_pk" PRIMARY KEY("list_id","title_id")
+);
+--> statement-breakpoint
+CREATE TABLE "list_votes" (
+	"list_id" uuid NOT NULL,
+	"uid" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"left_id" text NOT NULL,
+	"right_id" text NOT NULL,
+	"result" text NOT NULL,
+	"retracted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "list_votes_list_id_uid_id_pk" PRIMARY KEY("list_id","uid","id")
+);
+--> statement-breakpoint
+CREATE TABLE "lists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"owner_uid" uuid NOT NULL,
+	"invite_code" text NOT NULL,
+	"feed_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "lists_inviteCode_unique" UNIQUE("invite_code"),
+	CONSTRAINT "lists_feedKey_unique" UNIQUE("feed_key")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"uid" uuid NOT NULL,
@@ -167,6 +215,12 @@ CREATE TABLE "tmdb_answers" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_members" ADD CONSTRAINT "list_members_list_id_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_members" ADD CONSTRAINT "list_members_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_removals" ADD CONSTRAINT "list_removals_list_id_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_removals" ADD CONSTRAINT "list_removals_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_titles" ADD CONSTRAINT "list_titles_list_id_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_votes" ADD CONSTRAINT "list_votes_list_id_uid_list_members_list_id_uid_fk" FOREIGN KEY ("list_id","uid") REFERENCES "public"."list_members"("list_id","uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_mutes" ADD CONSTRAINT "notification_mutes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -185,6 +239,8 @@ ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_uid_users_uid_fk" FORE
 ALTER TABLE "votes" ADD CONSTRAINT "votes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_uid_index" ON "sessions" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "list_members_uid_index" ON "list_members" USING btree ("uid");--> statement-breakpoint
+CREATE INDEX "list_removals_uid_index" ON "list_removals" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "notifications_uid_id_index" ON "notifications" USING btree ("uid","id");--> statement-breakpoint
 CREATE INDEX "notifications_actor_uid_index" ON "notifications" USING btree ("actor_uid") WHERE "notifications"."actor_uid" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint

@@ -2,6 +2,8 @@ import { accountsFeature } from './accounts/feature';
 import { discoverFeature } from './discover/feature';
 import { healthFeature } from './health/feature';
 import { historyFeature } from './history/feature';
+import { listsFeature } from './lists/feature';
+import { leaveAllLists } from './lists/members';
 import type { MailService } from './mail/mailService';
 import { mediaFeature } from './media/feature';
 import { createNotifier } from './notifications/notifier';
@@ -32,12 +34,13 @@ export function createFeatures(context: Context, services: ServerServices): Feat
     healthFeature(context),
     accountsFeature(context, services.mail, {
       onGoingPublic: [ties.approveAll],
-      onDeleting: [ties.uncountAll],
+      onDeleting: [ties.uncountAll, leaveAllLists(context)],
     }),
     mediaFeature(context),
     syncFeature(context, catalog),
     titlesFeature(context, catalog),
     historyFeature(context, catalog),
+    listsFeature(context, catalog),
     discoverFeature(catalog),
     watchFeature(catalog),
     peopleFeature(context, { catalog, canons, ties }),
