@@ -7,6 +7,7 @@ import { RootNavigator } from './app/RootNavigator';
 import { SignInPrompt } from './components/auth/SignInPrompt';
 import { WatchUpkeep } from './components/deck/WatchUpkeep';
 import { LockGate, WhileUnlocked } from './components/lock/LockGate';
+import { PeopleUpkeep } from './components/people/PeopleUpkeep';
 import { Recoverable } from './components/shell/Recoverable';
 import { SavingNotice } from './components/shell/SavingNotice';
 import { StartupGate } from './components/shell/StartupGate';
@@ -29,6 +30,7 @@ export function App({ services }: { services: AppServices }): ReactNode {
                 <LockGate>
                   <SavingNotice />
                   <WatchUpkeep />
+                  <PeopleUpkeep />
                   <RootNavigator />
                   <SignInPrompt />
                   <WhileUnlocked>

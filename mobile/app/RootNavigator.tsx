@@ -10,6 +10,7 @@ import { authScreens, resumedSetUp } from './auth/screens';
 import { discoverScreens } from './discover/screens';
 import { historyScreens } from './history/screens';
 import { WelcomeScreen } from './onboarding/WelcomeScreen';
+import { peopleScreens } from './people/screens';
 import { rankingScreens } from './ranking/screens';
 import { settingsScreens } from './settings/screens';
 import { Tabs } from './tabs/Tabs';
@@ -32,6 +33,7 @@ const RootStack = createNativeStackNavigator({
     ...settingsScreens,
     ...discoverScreens,
     ...historyScreens,
+    ...peopleScreens,
     ...rankingScreens,
     ...titleScreens,
     ...watchScreens,

@@ -14,32 +14,41 @@ interface Props {
   trailing?: ReactNode;
   /** Under the row, at its full width. */
   footer?: ReactNode;
-  /** Opens the profile unless given. */
-  onPress?: () => void;
+  /** Opens the profile unless given. With null, the row is no button. */
+  onPress?: (() => void) | null;
 }
 
 export function PersonRow({ person, detail, trailing, footer, onPress }: Props): ReactNode {
   const navigation = useNavigation();
   const { handle, displayName } = person;
   const facts = [`@${handle}`, ...(detail ? [detail] : [])];
+  const face = (
+    <>
+      <Avatar person={person} />
+      <View style={layout.fill}>
+        <Text variant="strong" numberOfLines={2}>
+          {displayName}
+        </Text>
+        <Text variant="small" color="secondary" numberOfLines={1}>
+          {facts.join(' · ')}
+        </Text>
+      </View>
+    </>
+  );
   return (
     <View style={styles.card}>
       <View style={layout.row}>
-        <Tappable
-          aria-label={[displayName, ...facts].join(', ')}
-          onPress={onPress ?? (() => navigation.dispatch(StackActions.push('Person', { handle })))}
-          style={styles.main}
-        >
-          <Avatar person={person} />
-          <View style={layout.fill}>
-            <Text variant="strong" numberOfLines={2}>
-              {displayName}
-            </Text>
-            <Text variant="small" color="secondary" numberOfLines={1}>
-              {facts.join(' · ')}
-            </Text>
-          </View>
-        </Tappable>
+        {onPress === null ? (
+          <View style={styles.main}>{face}</View>
+        ) : (
+          <Tappable
+            aria-label={[displayName, ...facts].join(', ')}
+            onPress={onPress ?? (() => navigation.dispatch(StackActions.push('Person', { handle })))}
+            style={styles.main}
+          >
+            {face}
+          </Tappable>
+        )}
         {trailing}
       </View>
       {footer}

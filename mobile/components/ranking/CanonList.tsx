@@ -1,4 +1,4 @@
-import type { CanonEntry, Tier } from '@reelbout/core';
+import type { ShownEntry, Tier } from '@reelbout/core';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '../../constants/theme';
@@ -14,8 +14,8 @@ const TIER_NAMES: Record<Tier, string> = {
   D: 'On the ropes',
 };
 
-type Props = { entries: CanonEntry[] } & Pick<
-  FlatListProps<CanonEntry>,
+type Props = { entries: ShownEntry[] } & Pick<
+  FlatListProps<ShownEntry>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'refreshControl'
 >;
 

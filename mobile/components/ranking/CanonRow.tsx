@@ -1,11 +1,11 @@
-import { countOf, type CanonEntry } from '@reelbout/core';
+import { countOf, type ShownEntry } from '@reelbout/core';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, tierColors } from '../../constants/theme';
 import { TitleRow } from '../title/TitleRow';
 import { layout, Meter, Text } from '../ui';
 
-export const CanonRow = memo(function CanonRow({ entry }: { entry: CanonEntry }): ReactNode {
+export const CanonRow = memo(function CanonRow({ entry }: { entry: ShownEntry }): ReactNode {
   const { title, rank, votes, draws, confidence, tier } = entry;
   const score = Math.round(entry.displayScore);
   const record = [countOf(votes, 'vote'), ...(draws > 0 ? [countOf(draws, 'draw')] : [])];
