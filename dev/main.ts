@@ -44,6 +44,7 @@ async function main(environment: Environment): Promise<void> {
   webApp.forwardReloads(stack.server.http);
   const demoLogins = TMDB_TOKEN ? null : await seedDemo(stack);
   stack.mail.onMail = ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`);
+  stack.push.onPush = ({ platform, message }) => console.log(`Push to ${platform}: ${message.body}`);
 
   const bundler = startBundler(Number(EXPO_PORT), Number(PORT));
   const ended = once(bundler, 'exit');

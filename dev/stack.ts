@@ -9,6 +9,7 @@ import { createClient, type Client } from './client';
 import { createDatabaseIfMissing, dropDatabase, siblingDatabaseUrl } from './database';
 import { startMailbox, type Mailbox } from './mail';
 import { freePort } from './ports';
+import { createPushRelay, type PushRelay } from './push';
 import { startTmdbStandIn, type CatalogueTitle, type TmdbStandIn } from './tmdb';
 
 /** The real server on PostgreSQL, with loopback stand-ins for the services outside it. */
@@ -20,6 +21,7 @@ export interface Stack {
   guest: Client;
   tmdb: TmdbStandIn;
   mail: Mailbox;
+  push: PushRelay;
   stop: () => Promise<void>;
 }
 
@@ -43,6 +45,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
 
   const tmdb = await startTmdbStandIn(options.catalogue, options.services?.now);
   const mail = await startMailbox();
+  const push = createPushRelay();
   const port = options.environment?.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
   const environment = {
@@ -64,15 +67,18 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     now: () => new Date(),
     webApp: blankWebApp,
     mail: createSmtpMail(settings),
+    push,
     ...options.services,
   };
   const server = await startServer(settings, services, createLogger(settings.LOG_LEVEL));
+  push.attach(server.http);
 
   const stop = async (): Promise<void> => {
+    push.stop();
     await server.stop();
     await tmdb.stop();
     await mail.stop();
     if (!keptDatabaseUrl) await dropDatabase(databaseUrl);
   };
-  return { url, environment, server, guest: createClient(url), tmdb, mail, stop };
+  return { url, environment, server, guest: createClient(url), tmdb, mail, push, stop };
 }

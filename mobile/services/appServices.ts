@@ -1,6 +1,7 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { BillingService } from './billing';
 import type { LockService } from './lockService';
+import type { PushService } from './pushService';
 
 export type KeyValueStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'getItem' | 'multiSet' | 'multiRemove'>;
 
@@ -17,6 +18,7 @@ export interface AppServices {
   tokenVault: TokenVault;
   lock: LockService;
   billing?: BillingService;
+  push?: PushService;
   /** The device's IANA time zone. */
   timeZone: () => string | null;
   /** The device's clock, in milliseconds. */

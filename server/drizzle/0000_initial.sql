@@ -87,6 +87,12 @@ CREATE TABLE "media" (
 	CONSTRAINT "media_uid_unique" UNIQUE("uid")
 );
 --> statement-breakpoint
+CREATE TABLE "nightly_rounds" (
+	"time_zone" text PRIMARY KEY NOT NULL,
+	"hour" text NOT NULL,
+	"after_uid" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "notification_mutes" (
 	"uid" uuid NOT NULL,
 	"kind" text NOT NULL,
@@ -242,8 +248,9 @@ CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email"
 CREATE INDEX "list_members_uid_index" ON "list_members" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "list_removals_uid_index" ON "list_removals" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "notifications_uid_id_index" ON "notifications" USING btree ("uid","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("uid","id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_actor_uid_index" ON "notifications" USING btree ("actor_uid") WHERE "notifications"."actor_uid" is not null;--> statement-breakpoint
-CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notifications_kind_created_at_index" ON "notifications" USING btree ("kind","created_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocker_uid_position_index" ON "blocks" USING btree ("blocker_uid","position");--> statement-breakpoint
 CREATE INDEX "follows_followee_uid_state_position_index" ON "follows" USING btree ("followee_uid","state","position");--> statement-breakpoint
 CREATE INDEX "follows_follower_uid_state_position_index" ON "follows" USING btree ("follower_uid","state","position");--> statement-breakpoint

@@ -6,7 +6,10 @@ import { listsFeature } from './lists/feature';
 import { leaveAllLists } from './lists/members';
 import type { MailService } from './mail/mailService';
 import { mediaFeature } from './media/feature';
+import { notificationsFeature } from './notifications/feature';
 import { createNotifier } from './notifications/notifier';
+import type { PushSender } from './notifications/pushSender';
+import { createTonightPicker } from './notifications/tonightPick';
 import { createMemberCanons } from './people/canons';
 import { peopleFeature } from './people/feature';
 import { createTies } from './people/ties';
@@ -22,6 +25,7 @@ export interface ServerServices {
   now: Clock;
   mail: MailService;
   webApp: WebApp;
+  push?: PushSender;
 }
 
 /** Every area of the server, each given the parts of the others that it needs. */
@@ -43,6 +47,7 @@ export function createFeatures(context: Context, services: ServerServices): Feat
     listsFeature(context, catalog),
     discoverFeature(catalog),
     watchFeature(catalog),
+    notificationsFeature(context, createTonightPicker(context.db, catalog, canons), services.push),
     peopleFeature(context, { catalog, canons, ties }),
   ];
 }

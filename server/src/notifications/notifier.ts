@@ -1,9 +1,11 @@
 import { subDays } from 'date-fns';
 import { and, eq, inArray, lte } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import type { Database } from '../platform/database';
 import { queueJob, type ShowdownNotice } from './queue';
-import { notificationMutes, notifications } from './tables';
+import { notifications } from './tables';
+import { wants } from './toggles';
 
 /** The same news of the same person is told at most once in this time. */
 const QUIET_DAYS = 7;
@@ -25,8 +27,7 @@ export interface Notifier {
 export function createNotifier({ now }: Pick<Context, 'now'>): Notifier {
   return {
     async tell(tx, uid, { kind, actorUid }) {
-      const muted = and(eq(notificationMutes.uid, uid), eq(notificationMutes.kind, kind));
-      if (await tx.$count(notificationMutes, muted)) return;
+      if (!(await tx.$count(users, and(eq(users.uid, uid), wants(kind))))) return;
       const same = and(
         eq(notifications.uid, uid),
         eq(notifications.kind, kind),

@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@reelbout/core';
+import type { NotificationKind, PushAddress } from '@reelbout/core';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { sessions, users } from '../accounts/tables';
@@ -16,10 +16,8 @@ export const notifications = pgTable(
     /** The person, week or local date that the item is about. */
     dedupeKey: text().notNull(),
     actorUid: uuid().references(() => users.uid, { onDelete: 'cascade' }),
-    /** The tournament's theme, or the name of the pick. */
     subject: text(),
     posterPath: text(),
-    /** The member's service that streams the pick. */
     service: text(),
     read: boolean().notNull().default(false),
     /** Hidden but kept, so that the same news is not pushed again. */
@@ -29,10 +27,13 @@ export const notifications = pgTable(
   (table) => [
     unique('notifications_once').on(table.uid, table.kind, table.dedupeKey),
     index().on(table.uid, table.id),
+    index('notifications_unread')
+      .on(table.uid, table.id)
+      .where(sql`not ${table.read}`),
     index()
       .on(table.actorUid)
       .where(sql`${table.actorUid} is not null`),
-    index().on(table.createdAt),
+    index().on(table.kind, table.createdAt),
   ],
 );
 
@@ -55,5 +56,14 @@ export const pushTokens = pgTable('push_tokens', {
     .notNull()
     .unique()
     .references(() => sessions.id, { onDelete: 'cascade' }),
-  platform: text().notNull(),
+  platform: text().$type<PushAddress['platform']>().notNull(),
+});
+
+/** One walk through the members of a time zone, to give each their nightly pick. */
+export const nightlyRounds = pgTable('nightly_rounds', {
+  timeZone: text().primaryKey(),
+  /** The local date and hour of the zone's latest round, such as 2027-01-07T19. */
+  hour: text().notNull(),
+  /** The last member that it has dealt with, or null once it has ended. */
+  afterUid: uuid(),
 });
