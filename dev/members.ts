@@ -1,5 +1,6 @@
 import { openSession } from '@reelbout/server/accounts/sessions';
 import { users } from '@reelbout/server/accounts/tables';
+import { indexNames } from '@reelbout/server/people/search';
 import { createClient, type Client } from './client';
 import type { Stack } from './stack';
 
@@ -23,6 +24,7 @@ export async function addMember(
     .insert(users)
     .values({ email: `${handle}@reelbout.test`, handle, displayName: handle, ...profile })
     .returning();
+  if (profile.handle !== null) await indexNames(db, uid);
   const token = await openSession(db, uid, now());
   return { ...createClient(stack.url, token), uid, handle, email, token };
 }

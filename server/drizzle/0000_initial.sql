@@ -245,6 +245,7 @@ ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_uid_users_uid_fk" FORE
 ALTER TABLE "votes" ADD CONSTRAINT "votes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_uid_index" ON "sessions" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "users_time_zone_uid_index" ON "users" USING btree ("time_zone","uid");--> statement-breakpoint
 CREATE INDEX "list_members_uid_index" ON "list_members" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "list_removals_uid_index" ON "list_removals" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "notifications_uid_id_index" ON "notifications" USING btree ("uid","id");--> statement-breakpoint

@@ -12,6 +12,7 @@ import type { PushSender } from './notifications/pushSender';
 import { createTonightPicker } from './notifications/tonightPick';
 import { createMemberCanons } from './people/canons';
 import { peopleFeature } from './people/feature';
+import { indexNames } from './people/search';
 import { createTies } from './people/ties';
 import type { Clock, Context, Feature } from './platform/context';
 import type { WebApp } from './platform/webApp';
@@ -37,6 +38,7 @@ export function createFeatures(context: Context, services: ServerServices): Feat
   return [
     healthFeature(context),
     accountsFeature(context, services.mail, {
+      onRenamed: [indexNames],
       onGoingPublic: [ties.approveAll],
       onDeleting: [ties.uncountAll, leaveAllLists(context)],
     }),

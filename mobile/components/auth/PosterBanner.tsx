@@ -10,7 +10,7 @@ import { useServices } from '../../store/hooks';
 import { Wordmark } from '../ui';
 
 const POSTERS = 10;
-const SHARE_OF_SCREEN = 0.34;
+const SHARE_OF_SCREEN = 0.38;
 
 /** The wordmark over a blurred wall of trending posters, or over a red wash when they can't load. */
 export function PosterBanner(): ReactNode {

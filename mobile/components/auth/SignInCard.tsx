@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   card: {
     gap: space.lg,
     margin: space.lg,
-    marginTop: -space.xxl,
+    marginTop: -2 * space.xxl,
     paddingTop: space.xl,
     borderRadius: radius.sheet,
   },

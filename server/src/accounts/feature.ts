@@ -5,14 +5,7 @@ import { createLimit } from '../platform/limits';
 import { route } from '../platform/route';
 import { purgeCodes, redeemCode, sendCode } from './codes';
 import { closeSession, purgeSessions } from './sessions';
-import { admitUser, changeUser, deleteUser, readUser, type AccountHook } from './users';
-
-interface AccountHooks {
-  /** Run after a private profile is made public. */
-  onGoingPublic: AccountHook[];
-  /** Run before the user's row is deleted. */
-  onDeleting: AccountHook[];
-}
+import { admitUser, changeUser, deleteUser, readUser, type AccountHooks } from './users';
 
 export function accountsFeature(context: Context, mail: MailService, hooks: AccountHooks): Feature {
   const limitClient = createLimit(context, {
@@ -39,9 +32,7 @@ export function accountsFeature(context: Context, mail: MailService, hooks: Acco
         return {};
       }),
       route(accountEndpoints.me, ({ viewer }) => readUser(context.db, viewer.uid)),
-      route(accountEndpoints.updateMe, ({ viewer, input }) =>
-        changeUser(context, viewer.uid, input, hooks.onGoingPublic),
-      ),
+      route(accountEndpoints.updateMe, ({ viewer, input }) => changeUser(context, viewer.uid, input, hooks)),
       route(accountEndpoints.deleteMe, async ({ viewer }) => {
         await deleteUser(context, viewer.uid, hooks.onDeleting);
         return {};

@@ -1,20 +1,24 @@
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/columns';
 
-export const users = pgTable('users', {
-  uid: uuid().primaryKey().defaultRandom(),
-  email: text().notNull().unique(),
-  /** Null until the member has set up a profile; nobody can see them before that. */
-  handle: text().unique(),
-  displayName: text().notNull().default(''),
-  private: boolean().notNull().default(false),
-  avatarId: uuid(),
-  services: text().array().notNull().default([]),
-  country: text(),
-  timeZone: text(),
-  suspendedAt: instant(),
-  createdAt: instant().notNull().defaultNow(),
-});
+export const users = pgTable(
+  'users',
+  {
+    uid: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    /** Null until the member has set up a profile; nobody can see them before that. */
+    handle: text().unique(),
+    displayName: text().notNull().default(''),
+    private: boolean().notNull().default(false),
+    avatarId: uuid(),
+    services: text().array().notNull().default([]),
+    country: text(),
+    timeZone: text(),
+    suspendedAt: instant(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.timeZone, table.uid)],
+);
 
 export const sessions = pgTable(
   'sessions',

@@ -15,6 +15,15 @@ type AfterCommit = () => unknown;
  */
 export type AccountHook = (tx: Database, uid: string) => Promise<AfterCommit | void>;
 
+export interface AccountHooks {
+  /** Run after a member with a handle gets it, changes it or changes their name. */
+  onRenamed: AccountHook[];
+  /** Run after a private profile is made public. */
+  onGoingPublic: AccountHook[];
+  /** Run before the user's row is deleted. */
+  onDeleting: AccountHook[];
+}
+
 const { suspendedAt, createdAt, ...userColumns } = getTableColumns(users);
 
 function found([user]: User[]): User {
@@ -60,7 +69,7 @@ export async function changeUser(
   { db, live }: Context,
   uid: string,
   changes: UserChanges,
-  onGoingPublic: AccountHook[],
+  { onRenamed, onGoingPublic }: AccountHooks,
 ): Promise<User> {
   if (changes.handle) refuseOffensive(changes.handle, 'handle');
   if (changes.displayName) refuseOffensive(changes.displayName, 'name');
@@ -73,10 +82,11 @@ export async function changeUser(
       .where(eq(users.uid, uid))
       .returning(userColumns)
       .catch(explainTakenHandle);
-    return {
-      user,
-      afterCommit: await runHooks(before.private && !user.private ? onGoingPublic : [], tx, uid),
-    };
+    const renamed =
+      user.handle !== null && (before.handle !== user.handle || before.displayName !== user.displayName);
+    const wentPublic = before.private && !user.private;
+    const hooks = [...(renamed ? onRenamed : []), ...(wentPublic ? onGoingPublic : [])];
+    return { user, afterCommit: await runHooks(hooks, tx, uid) };
   });
   live.publish(syncChannel, uid, {});
   await afterCommit();

@@ -1,5 +1,5 @@
 import { accountEndpoints } from '@reelbout/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { isOffensive } from '../../src/accounts/offensiveWords';
 import { changeUser, deleteUser } from '../../src/accounts/users';
 import { addMember, stackForFile } from '../support';
@@ -76,14 +76,24 @@ describe("other areas' hooks", () => {
     const look = async () => void seen.push((await member.call(me, {})).private);
     const hook = () => look().then(() => look);
     for (const isPrivate of [false, true, true, false])
-      await changeUser(context, member.uid, { private: isPrivate }, [hook]);
+      await changeUser(context, member.uid, { private: isPrivate }, { onGoingPublic: [hook] });
     expect(seen).toEqual([true, false]);
+  });
+
+  it('run on a new handle or name, and on nothing else', async () => {
+    const { uid, handle } = await addMember(stack);
+    const hook = vi.fn();
+    for (const changes of [{ handle }, { country: 'GB' }, { handle: 'renamed' }, { displayName: 'Renamed' }])
+      await changeUser(context, uid, changes, { onRenamed: [hook] });
+    expect(hook).toHaveBeenCalledTimes(2);
   });
 
   it('undo the change when they fail', async () => {
     const member = await addMember(stack, { private: true });
     const hooks = [() => Promise.reject(new Error('failed'))];
-    await expect(changeUser(context, member.uid, { private: false }, hooks)).rejects.toThrow('failed');
+    await expect(
+      changeUser(context, member.uid, { private: false }, { onGoingPublic: hooks }),
+    ).rejects.toThrow('failed');
     await expect(deleteUser(context, member.uid, hooks)).rejects.toThrow('failed');
     expect((await member.call(me, {})).private).toBe(true);
   });
