@@ -1,4 +1,5 @@
 import type { Vote } from '@reelbout/core';
+import { unsentIn } from './unsent';
 
 const VOTES_PER_PAGE = 200;
 
@@ -30,7 +31,7 @@ export function appendVotes(pages: VotePages, votes: SavedVote[]): VotePages {
 }
 
 /** The same page, unless `others` holds a later form of one of its votes. */
-export function advancePage(page: SavedVote[], others: Map<string, SavedVote>): SavedVote[] {
+function advancePage(page: SavedVote[], others: Map<string, SavedVote>): SavedVote[] {
   const latest = (vote: SavedVote): SavedVote => {
     const other = others.get(vote.id);
     return other && progressOf(other) > progressOf(vote) ? other : vote;
@@ -38,8 +39,19 @@ export function advancePage(page: SavedVote[], others: Map<string, SavedVote>): 
   return page.some((vote) => latest(vote) !== vote) ? page.map(latest) : page;
 }
 
-export const votesById = (votes: SavedVote[]): Map<string, SavedVote> =>
+const votesById = (votes: SavedVote[]): Map<string, SavedVote> =>
   new Map(votes.map((vote) => [vote.id, vote]));
+
+/** Takes the votes as they were sent, so one that was taken back meanwhile stays unsent. */
+export function acknowledgeVotes(pages: VotePages, sent: SavedVote[]): VotePages {
+  const acknowledged = votesById(sent.map((vote) => ({ ...vote, synced: true })));
+  return pages.map((page) => {
+    if (acknowledged.size === 0 || unsentIn(page).length === 0) return page;
+    const next = advancePage(page, acknowledged);
+    for (const vote of unsentIn(page)) acknowledged.delete(vote.id);
+    return next;
+  });
+}
 
 /** Joins votes by id. `recount` says whether the votes that count have changed. */
 export function mergeVotes(pages: VotePages, votes: SavedVote[]): { pages: VotePages; recount: boolean } {

@@ -2,13 +2,11 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Pair, Vote, VoteResult } from '@reelbout/core';
 import { v4 as uuid } from 'uuid';
 import type { AppThunk } from '../types';
-import { unsentIn } from '../unsent';
 import {
-  advancePage,
+  acknowledgeVotes,
   appendVotes,
   mergeVotes,
   plainVote,
-  votesById,
   type SavedVote,
   type VotePages,
 } from '../votePages';
@@ -45,15 +43,10 @@ export const votesSlice = createSlice({
     importVotes: (state, { payload }: PayloadAction<Vote[]>) =>
       withVotes(undrafted(state), payload.filter((vote) => !vote.listId).map(asNew)),
     votesPulled: (state, { payload }: PayloadAction<SavedVote[]>) => withVotes(undrafted(state), payload),
-    /** Takes the votes as they were sent, so one that was taken back meanwhile stays unsent. */
-    votesAcknowledged(state, { payload }: PayloadAction<SavedVote[]>) {
-      const { pages, revision } = undrafted(state);
-      const sent = votesById(payload.map((vote) => ({ ...vote, synced: true })));
-      return {
-        pages: pages.map((page) => (unsentIn(page).length > 0 ? advancePage(page, sent) : page)),
-        revision,
-      };
-    },
+    votesAcknowledged: (state, { payload }: PayloadAction<SavedVote[]>) => ({
+      pages: acknowledgeVotes(undrafted(state).pages, payload),
+      revision: state.revision,
+    }),
     voteRetracted(state, { payload: voteId }: PayloadAction<string>) {
       const { pages } = undrafted(state);
       for (let page = pages.length - 1; page >= 0; page--) {

@@ -3,19 +3,21 @@ import type { Context, Feature } from '../platform/context';
 import { forbidden, notSignedIn } from '../platform/errors';
 import { route } from '../platform/route';
 import type { TitleCatalog } from '../titles/catalog';
+import { createAnnouncer } from './announcer';
 import { createChangeReader } from './pull';
 import { createBatchStore } from './push';
 
 export function syncFeature({ db, live, now }: Context, catalog: TitleCatalog): Feature {
   const storeBatch = createBatchStore(db);
   const readChanges = createChangeReader(db, catalog);
+  const { announce, stop } = createAnnouncer(live);
   return {
+    stop,
     routes: [
       route(syncEndpoints.push, async ({ viewer, input }) => {
         const stored = await storeBatch(viewer.uid, input);
         const results = [stored.results, stored.retractionResults, stored.statusResults].flat();
-        if (results.some(({ outcome }) => outcome === 'applied'))
-          live.publish(syncChannel, viewer.uid, { cursor: stored.cursor });
+        if (results.some(({ outcome }) => outcome === 'applied')) announce(viewer.uid, stored.cursor);
         return { ...stored, serverTime: now().toISOString() };
       }),
       route(syncEndpoints.pull, async ({ viewer, input }) => ({
