@@ -1,4 +1,6 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectSyncNeedsAttention, selectSyncPhase, selectWaitingCount } from '../../store/sync/status';
 import { IconButton, Sheet } from '../ui';
@@ -31,9 +33,13 @@ export function SyncBadge(): ReactNode {
       {needsAttention && <Badge onPress={() => setOpen(true)} />}
       {open && (
         <Sheet heading="Sync" onClose={close}>
-          <SyncStatus onLeave={close} />
+          <View style={styles.edgeToEdge}>
+            <SyncStatus onLeave={close} />
+          </View>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.lg } });

@@ -36,6 +36,8 @@ export function SyncStatus({ onLeave }: { onLeave?: () => void }): ReactNode {
   const waiting = useAppSelector(selectWaitingCount, (a, b) => !focused || a === b);
   const holdUp = useAppSelector(selectHoldUp);
   const refusals = useAppSelector(selectRefusals);
+  const line = describeSync(phase, waiting, holdUp);
+  const heading = phase === 'synced' && refusals.length > 0 ? 'Everything else is synced' : line.heading;
   const [retrying, retry] = useTransition();
   const openSignIn = (): void => {
     onLeave?.();
@@ -44,7 +46,7 @@ export function SyncStatus({ onLeave }: { onLeave?: () => void }): ReactNode {
 
   return (
     <RowGroup>
-      <Line {...describeSync(phase, waiting, holdUp)}>
+      <Line {...line} heading={heading}>
         {phase === 'lapsed' && <Button compact label="Sign in" onPress={openSignIn} />}
         {(phase === 'offline' || phase === 'heldUp') && (
           <Button
