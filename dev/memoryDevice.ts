@@ -50,6 +50,7 @@ export async function launch(
     timeZone: () => 'UTC',
     now: Date.now,
     country: 'US',
+    lock: { support: async () => 'noHardware', confirmOwner: async () => false, hidePreview: async () => {} },
     ...services,
   });
   await store.tools.saver.open();
