@@ -59,8 +59,7 @@ export function runImports(listen: Listen): void {
       }
 
       const doubts = selectDoubtCount(getState());
-      const text =
-        doubts > 0 ? `Imported, with ${doubts} to review` : 'Import finished';
+      const text = doubts > 0 ? `Imported, with ${doubts} to review` : 'Import finished';
       dispatch(showToast({ text, tone: 'success' }));
     },
   });
