@@ -173,6 +173,32 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "poll_counts" (
+	"poll_id" uuid NOT NULL,
+	"slot" smallint NOT NULL,
+	"votes_left" integer NOT NULL,
+	"votes_right" integer NOT NULL,
+	CONSTRAINT "poll_counts_poll_id_slot_pk" PRIMARY KEY("poll_id","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "poll_votes" (
+	"poll_id" uuid NOT NULL,
+	"uid" uuid,
+	"device_id" uuid,
+	"side" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "polls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_uid" uuid,
+	"titles" json NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"pair" text,
+	"question" text,
+	"open" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "polls_pair_unique" UNIQUE("pair")
+);
+--> statement-breakpoint
 CREATE TABLE "marks" (
 	"uid" uuid NOT NULL,
 	"change" bigint NOT NULL,
@@ -240,6 +266,10 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_uid_users_uid_fk" FOREIGN
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_uid_users_uid_fk" FOREIGN KEY ("reporter_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_uid_users_uid_fk" FOREIGN KEY ("reported_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "poll_counts" ADD CONSTRAINT "poll_counts_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "poll_votes" ADD CONSTRAINT "poll_votes_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "poll_votes" ADD CONSTRAINT "poll_votes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "polls" ADD CONSTRAINT "polls_owner_uid_users_uid_fk" FOREIGN KEY ("owner_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marks" ADD CONSTRAINT "marks_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -258,6 +288,9 @@ CREATE INDEX "follows_follower_uid_state_position_index" ON "follows" USING btre
 CREATE UNIQUE INDEX "reports_reported_uid_reporter_uid_index" ON "reports" USING btree ("reported_uid","reporter_uid");--> statement-breakpoint
 CREATE INDEX "reports_reporter_uid_index" ON "reports" USING btree ("reporter_uid");--> statement-breakpoint
 CREATE INDEX "search_terms_uid_index" ON "search_terms" USING btree ("uid");--> statement-breakpoint
+CREATE UNIQUE INDEX "poll_votes_poll_id_device_id_index" ON "poll_votes" USING btree ("poll_id","device_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "poll_votes_uid_poll_id_index" ON "poll_votes" USING btree ("uid","poll_id") WHERE uid is not null;--> statement-breakpoint
+CREATE INDEX "polls_owner_uid_created_at_index" ON "polls" USING btree ("owner_uid","created_at");--> statement-breakpoint
 CREATE INDEX "marks_uid_change_index" ON "marks" USING btree ("uid","change");--> statement-breakpoint
 CREATE INDEX "votes_uid_change_index" ON "votes" USING btree ("uid","change");--> statement-breakpoint
 CREATE INDEX "tmdb_answers_keep_until_index" ON "tmdb_answers" USING btree ("keep_until");
