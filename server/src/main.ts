@@ -1,5 +1,4 @@
 import { createSmtpMail } from './mail/smtp';
-import { WEB_BUILD_FOLDER } from './paths';
 import { exitOnStartupError } from './platform/errors';
 import { createLogger } from './platform/logger';
 import { readSettings, settingsSchema } from './platform/settings';
@@ -11,7 +10,7 @@ async function main(): Promise<void> {
   const services = {
     now: () => new Date(),
     mail: createSmtpMail(settings),
-    webApp: await openWebBuild(WEB_BUILD_FOLDER),
+    webApp: await openWebBuild(settings.WEB_BUILD_FOLDER),
   };
   const server = await startServer(settings, services, createLogger(settings.LOG_LEVEL));
   await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));

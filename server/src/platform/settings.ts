@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { WEB_BUILD_FOLDER } from '../paths';
 import { StartupError } from './errors';
 
 const webAddress = z
@@ -20,6 +21,7 @@ export const settingsSchema = z.object({
   TMDB_CALLS_PER_SECOND: z.coerce.number().int().min(1).default(30),
   TRUST_PROXY: z.coerce.number('must be a count of hops').int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(12),
+  WEB_BUILD_FOLDER: z.string().default(WEB_BUILD_FOLDER),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
