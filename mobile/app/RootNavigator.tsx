@@ -2,6 +2,7 @@ import { createStaticNavigation, DarkTheme, type StaticParamList } from '@react-
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useMemo, type ReactNode } from 'react';
+import { NotificationUpkeep } from '../components/notifications/NotificationUpkeep';
 import { Recoverable } from '../components/shell/Recoverable';
 import { colors } from '../constants/theme';
 import { useLinksAfterUnlock } from '../hooks/lock/useLinksAfterUnlock';
@@ -9,6 +10,7 @@ import { useAppSelector, useServices } from '../store/hooks';
 import { authScreens, resumedSetUp } from './auth/screens';
 import { discoverScreens } from './discover/screens';
 import { historyScreens } from './history/screens';
+import { notificationScreens } from './notifications/screens';
 import { WelcomeScreen } from './onboarding/WelcomeScreen';
 import { peopleScreens } from './people/screens';
 import { rankingScreens } from './ranking/screens';
@@ -22,6 +24,7 @@ const useIsNewcomer = (): boolean => useAppSelector((state) => !state.onboarding
 // Each route group lists its screens and their links in its own screens.ts.
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  layout: ({ children }) => <NotificationUpkeep>{children}</NotificationUpkeep>,
   screenLayout: ({ children, navigation }) => (
     <Recoverable onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</Recoverable>
   ),
@@ -33,6 +36,7 @@ const RootStack = createNativeStackNavigator({
     ...settingsScreens,
     ...discoverScreens,
     ...historyScreens,
+    ...notificationScreens,
     ...peopleScreens,
     ...rankingScreens,
     ...titleScreens,

@@ -10,6 +10,7 @@ import { marksSlice } from './slices/marks';
 import { onboardingSlice } from './slices/onboarding';
 import { outboxSlice } from './slices/outbox';
 import { preferencesSlice } from './slices/preferences';
+import { pushSlice } from './slices/push';
 import { recentTitlesSlice } from './slices/recentTitles';
 import { reelsSlice } from './slices/reels';
 import { savedDataOpened, savingSlice } from './slices/saving';
@@ -32,6 +33,7 @@ const slices = combineSlices(
   onboardingSlice,
   outboxSlice,
   preferencesSlice,
+  pushSlice,
   recentTitlesSlice,
   reelsSlice,
   savingSlice,

@@ -28,6 +28,11 @@ export function SettingsScreen(): ReactNode {
             detail={user?.email ?? 'Privacy and the lock'}
             onPress={() => navigate('Account')}
           />
+          <Row
+            icon="notifications-outline"
+            label="Notifications"
+            onPress={() => navigate('NotificationSettings')}
+          />
         </RowGroup>
         <RowGroup heading="What to watch">
           <Row

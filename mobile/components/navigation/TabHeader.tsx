@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, HEADER_HEIGHT, space } from '../../constants/theme';
+import { Bell } from '../notifications/Bell';
 import { layout, Text, Wordmark } from '../ui';
 import { SearchButton } from './SearchButton';
 
@@ -39,6 +40,7 @@ export function TabHeader({ title, actions, hidden }: TabHeaderProps): ReactNode
         </View>
         {actions}
         <SearchButton />
+        <Bell />
       </Animated.View>
     </Animated.View>
   );
