@@ -1,4 +1,5 @@
 import type { Stack } from '../stack';
+import { seedList } from './lists';
 import { seedPeople } from './people';
 
 /** Fills the development database on every start, so each area's seeding is harmless to repeat. Gives what to print. */
@@ -7,5 +8,6 @@ export async function seedDemo(stack: Stack): Promise<string> {
   return [
     'Demo members. Sign in with an address, and its code shows here.',
     ...members.map(({ email, about }) => `  ${email.padEnd(25)}  ${about}`),
+    `An invite to their shared list: ${await seedList(stack, members)}`,
   ].join('\n');
 }

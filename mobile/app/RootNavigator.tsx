@@ -10,6 +10,7 @@ import { useAppSelector, useServices } from '../store/hooks';
 import { authScreens, resumedSetUp } from './auth/screens';
 import { discoverScreens } from './discover/screens';
 import { historyScreens } from './history/screens';
+import { listScreens } from './lists/screens';
 import { notificationScreens } from './notifications/screens';
 import { WelcomeScreen } from './onboarding/WelcomeScreen';
 import { peopleScreens } from './people/screens';
@@ -36,6 +37,7 @@ const RootStack = createNativeStackNavigator({
     ...settingsScreens,
     ...discoverScreens,
     ...historyScreens,
+    ...listScreens,
     ...notificationScreens,
     ...peopleScreens,
     ...rankingScreens,

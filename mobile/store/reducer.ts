@@ -19,6 +19,7 @@ import { signInPromptSlice } from './slices/signInPrompt';
 import { syncSlice } from './slices/sync';
 import { toastSlice } from './slices/toast';
 import { votesSlice } from './slices/votes';
+import { waitingInviteSlice } from './slices/waitingInvite';
 import { watchFactsSlice } from './slices/watchFacts';
 
 const slices = combineSlices(
@@ -42,6 +43,7 @@ const slices = combineSlices(
   syncSlice,
   toastSlice,
   votesSlice,
+  waitingInviteSlice,
   watchFactsSlice,
 );
 

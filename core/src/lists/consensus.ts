@@ -40,6 +40,16 @@ export function ranksFrom(scores: Scores): Scores {
   return ranks;
 }
 
+/** Each member's rank for one title: the keenest first, and those who have not voted on it last. */
+export function membersByRank<Member extends Pick<Opinion, 'scores'>>(
+  members: readonly Member[],
+  slot: number,
+): { member: Member; rank: number | null }[] {
+  return members
+    .map((member) => ({ member, rank: ranksFrom(member.scores)[slot] }))
+    .sort((a, b) => (a.rank ?? Number.MAX_VALUE) - (b.rank ?? Number.MAX_VALUE));
+}
+
 /** The list's titles, best first, and then those that nobody has voted on. */
 export function consensusOf(
   titles: readonly Title[],

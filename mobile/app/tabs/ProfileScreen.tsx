@@ -31,6 +31,7 @@ export function ProfileScreen(): ReactNode {
         <Row icon="trophy-outline" label="My Canon" onPress={() => navigate('Canon')} />
         <Row icon="bookmark-outline" label="Watchlist" onPress={() => navigate('Watchlist')} />
         <Row icon="moon-outline" label="Tonight" onPress={() => navigate('Tonight')} />
+        <Row icon="list-outline" label="Shared lists" onPress={() => navigate('Lists')} />
       </RowGroup>
     </TabPage>
   );

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { WaitingInvite } from '../../components/lists/WaitingInvite';
 import { Recoverable } from '../../components/shell/Recoverable';
 import { Icon, type IconName } from '../../components/ui';
 import { colors, fonts } from '../../constants/theme';
@@ -31,6 +32,7 @@ export const Tabs = createBottomTabNavigator({
     tabBarIconStyle: { height: 26 },
   },
   screenListeners: { tabPress: haptics.select },
+  layout: ({ children }) => <WaitingInvite>{children}</WaitingInvite>,
   screenLayout: ({ children }) => <Recoverable>{children}</Recoverable>,
   screens: {
     Rank: { screen: RankScreen, linking: 'rank', options: withIcon('podium', 'podium-outline') },

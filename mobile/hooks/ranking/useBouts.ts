@@ -9,7 +9,7 @@ import {
 } from '@reelbout/core';
 import { useEffect, useRef, useState } from 'react';
 import { preloadPosters } from '../../services/posters';
-import { useAppSelector, useAppStore } from '../../store/hooks';
+import { useAppSelector, useAppStore, useServices } from '../../store/hooks';
 import { selectCanon, selectCanonFitted } from '../../store/slices/canon';
 import { castVote, selectLastVote, voteRetracted } from '../../store/slices/votes';
 
@@ -23,6 +23,17 @@ export interface Pairing {
   choose: (canon: Canon, options: PairOptions) => Pair | null;
   /** For a pairing whose next question depends on the last answer. */
   waitsForRefit?: boolean;
+}
+
+/** A canon, and where its votes go. */
+export interface Arena {
+  canon: Canon;
+  /** False while the canon is an estimate and a refit is on its way. */
+  fitted: boolean;
+  lastPair: () => Sides | null;
+  /** Gives the canon as the vote leaves it. */
+  cast: (pair: Pair, result: VoteResult) => { voteId: string; canon: Canon };
+  retract: (voteId: string) => void;
 }
 
 export interface RankMove {
@@ -58,18 +69,29 @@ interface Tally {
 
 const after = (previous: Sides | null): PairOptions => ({ previous, random: Math.random });
 
-/** One pair after another from the user's canon, with skip and undo. */
+/** One pair after another from the user's own canon. */
 export function useBouts(pairing: Pairing): Bouts {
-  const store = useAppStore();
-  const canon = useAppSelector(selectCanon);
-  const fitted = useAppSelector(selectCanonFitted);
+  const { dispatch, getState } = useAppStore();
+  const arena: Arena = {
+    canon: useAppSelector(selectCanon),
+    fitted: useAppSelector(selectCanonFitted),
+    lastPair: () => selectLastVote(getState()),
+    cast: (pair, result) => ({ voteId: dispatch(castVote(pair, result)).id, canon: selectCanon(getState()) }),
+    retract: (voteId) => dispatch(voteRetracted(voteId)),
+  };
+  return useBoutsIn(arena, pairing);
+}
+
+/** One pair after another, with skip and undo. */
+export function useBoutsIn({ canon, fitted, lastPair, cast, retract }: Arena, pairing: Pairing): Bouts {
+  const { serverUrl } = useServices();
   const roundAfter = (previous: Sides | null): Round => ({
     pairing,
     canon,
     previous,
     pair: pairing.choose(canon, after(previous)),
   });
-  const [round, setRound] = useState(() => roundAfter(selectLastVote(store.getState())));
+  const [round, setRound] = useState(() => roundAfter(lastPair()));
   const [tally, setTally] = useState<Tally>({ count: 0, undoable: [], ranksBefore: [] });
 
   const { pair } = round;
@@ -89,16 +111,15 @@ export function useBouts(pairing: Pairing): Bouts {
       const titles = next
         ? [next.leftId, next.rightId].flatMap((id) => findEntry(canon, id)?.title ?? [])
         : [];
-      preloadPosters(store.tools.serverUrl, titles);
+      preloadPosters(serverUrl, titles);
     }, LOOK_AHEAD_DELAY_MS);
     return () => {
       clearTimeout(timer);
       ahead.current = null;
     };
-  }, [canon, pair, pairing, store]);
+  }, [canon, pair, pairing, serverUrl]);
 
-  function advance(): void {
-    const latest = selectCanon(store.getState());
+  function advance(latest: Canon): void {
     const next =
       ahead.current && reasonHolds(latest, ahead.current)
         ? ahead.current
@@ -108,17 +129,17 @@ export function useBouts(pairing: Pairing): Bouts {
 
   function vote(result: VoteResult): void {
     if (!pair || !current || round.answered) return;
-    const voteId = store.dispatch(castVote(pair, result)).id;
+    const { voteId, canon: latest } = cast(pair, result);
     const undoable = [...tally.undoable, { voteId, pair }].slice(-MAX_UNDOS);
     setTally({ count: tally.count + 1, undoable, ranksBefore: [current.left, current.right] });
     if (pairing.waitsForRefit) setRound({ ...round, previous: pair, answered: true });
-    else advance();
+    else advance(latest);
   }
 
   function undo(): void {
     const last = tally.undoable.at(-1);
     if (!last) return;
-    store.dispatch(voteRetracted(last.voteId));
+    retract(last.voteId);
     setTally({ count: tally.count - 1, undoable: tally.undoable.slice(0, -1), ranksBefore: [] });
     setRound({ pairing, canon, previous: null, pair: last.pair });
   }
@@ -127,6 +148,6 @@ export function useBouts(pairing: Pairing): Bouts {
     const entry = findEntry(canon, titleId);
     return entry ? { entry, from: rank } : [];
   });
-  const skip = (): void => void (current && advance());
+  const skip = (): void => void (current && advance(canon));
   return { current, moves, voteCount: tally.count, canUndo: tally.undoable.length > 0, vote, skip, undo };
 }

@@ -9,6 +9,7 @@ import { sessionShelf } from './sessionShelf';
 import { wholeShelf, type Shelf } from './shelf';
 import { syncShelf } from './syncShelf';
 import { votesShelf } from './votesShelf';
+import { waitingInviteShelf } from './waitingInviteShelf';
 import { deckShelf, watchFactsShelf } from './watchShelves';
 
 /** Saved apart for the guest and for each account, in this order: what depends on a shelf comes after it. */
@@ -19,6 +20,7 @@ export const OWNER_SHELVES: Shelf[] = [
   outboxShelf,
   preferencesShelf,
   importShelf,
+  waitingInviteShelf,
   wholeShelf('recentTitles', z.array(titleSchema)),
   deckShelf,
   watchFactsShelf,
