@@ -73,3 +73,16 @@ test("others see the catalog's names, never the member's own words", async () =>
   expect(await shownNames()).not.toContain('Buy pills');
   await expect.poll(shownNames).toEqual(['The Matrix', 'Unknown title']);
 });
+
+test('a history longer than one read is fitted whole', async () => {
+  const member = await addMember(stack);
+  for (let batch = 0; batch < 11; batch++) {
+    const ids = Array.from({ length: 200 }, (_, index) => `movie:${batch * 200 + index + 1}`);
+    await member.call(syncEndpoints.push, {
+      statuses: ids.map((id) => seen({ ...titles[0], id, type: 'film' })),
+      votes: ids.map((leftId, index) => ({ ...randomVote(), leftId, rightId: ids.at(index - 1) })),
+    });
+  }
+  const { entries } = await createMemberCanons(stack.server.context.db).of(member.uid);
+  expect(entries.map(({ votes }) => votes)).toEqual(Array(2_200).fill(2));
+});
