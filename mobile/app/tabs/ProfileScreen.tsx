@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { TabPage } from '../../components/navigation/TabPage';
+import { MyFollowFigures } from '../../components/people/FollowFigures';
+import { MyPeople } from '../../components/people/MyPeople';
 import { Figures } from '../../components/profile/Figures';
 import { MyHeader } from '../../components/profile/MyHeader';
 import { TopOfCanon } from '../../components/profile/TopOfCanon';
@@ -24,9 +26,11 @@ export function ProfileScreen(): ReactNode {
             { label: 'To watch', count: wanted, onPress: () => navigate('Watchlist') },
           ]}
         />
+        <MyFollowFigures />
       </MyHeader>
       <SyncStatus />
       {top.length > 0 && <TopOfCanon titles={top} />}
+      <MyPeople />
       <RowGroup heading="My titles">
         <Row icon="trophy-outline" label="My Canon" onPress={() => navigate('Canon')} />
         <Row icon="bookmark-outline" label="Watchlist" onPress={() => navigate('Watchlist')} />

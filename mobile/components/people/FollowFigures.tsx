@@ -1,5 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useMyCounts } from '../../hooks/people/useMyCounts';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/slices/session';
 import { Figures } from '../profile/Figures';
 
 interface Props {
@@ -18,4 +21,10 @@ export function FollowFigures({ handle, counts }: Props): ReactNode {
       ]}
     />
   );
+}
+
+export function MyFollowFigures(): ReactNode {
+  const handle = useAppSelector(selectUser)?.handle;
+  const counts = useMyCounts();
+  return handle && counts ? <FollowFigures handle={handle} counts={counts} /> : null;
 }

@@ -5,7 +5,6 @@ import { useShareProfile } from '../../hooks/people/useShareProfile';
 import { useAppSelector } from '../../store/hooks';
 import { selectSignedInUser } from '../../store/membership';
 import { Chip, Row, RowGroup } from '../ui';
-import { FollowFigures } from './FollowFigures';
 
 /** The Profile tab's way to people. */
 export function MyPeople(): ReactNode {
@@ -16,7 +15,6 @@ export function MyPeople(): ReactNode {
   const share = useShareProfile();
   return (
     <RowGroup heading="People">
-      {handle && counts && <FollowFigures handle={handle} counts={counts} />}
       {me?.private && (
         <Row
           icon="person-add-outline"

@@ -4,8 +4,8 @@ import { useBusy } from '../../hooks/useBusy';
 import { saveProfile } from '../../services/accountsApi';
 import { useAppDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
+import { GoPublicSheet } from '../people/GoPublicSheet';
 import { VisibilitySwitch } from '../profile/VisibilitySwitch';
-import { ConfirmSheet } from '../ui';
 
 /** Going private applies at once; going public asks first. */
 export function VisibilitySetting({ user }: { user: User }): ReactNode {
@@ -27,14 +27,7 @@ export function VisibilitySetting({ user }: { user: User }): ReactNode {
         disabled={busy}
         onChange={(isPrivate) => (isPrivate ? save(true) : setAsking(true))}
       />
-      {asking && (
-        <ConfirmSheet
-          heading="Make your profile public?"
-          message="Anyone will be able to see your canon and follow you. Waiting follow requests will be approved."
-          confirm={{ label: 'Go public', onPress: () => save(false) }}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <GoPublicSheet onConfirm={() => save(false)} onClose={() => setAsking(false)} />}
     </>
   );
 }
