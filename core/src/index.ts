@@ -6,6 +6,7 @@ export * from './lists';
 export * from './notifications';
 export * from './people';
 export * from './ranking';
+export * from './showdown';
 export * from './sync';
 export * from './titles';
 export * from './watch';

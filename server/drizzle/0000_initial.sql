@@ -199,6 +199,35 @@ CREATE TABLE "polls" (
 	CONSTRAINT "polls_pair_unique" UNIQUE("pair")
 );
 --> statement-breakpoint
+CREATE TABLE "showdown_boxes" (
+	"showdown_id" text NOT NULL,
+	"round" smallint NOT NULL,
+	"match" smallint NOT NULL,
+	"slot" smallint NOT NULL,
+	"left_id" text NOT NULL,
+	"right_id" text NOT NULL,
+	"votes_left" integer DEFAULT 0 NOT NULL,
+	"votes_right" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "showdown_boxes_showdown_id_round_match_slot_pk" PRIMARY KEY("showdown_id","round","match","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "showdown_ballots" (
+	"uid" uuid NOT NULL,
+	"showdown_id" text NOT NULL,
+	"round" smallint NOT NULL,
+	"match" smallint NOT NULL,
+	"side" text NOT NULL,
+	CONSTRAINT "showdown_ballots_uid_showdown_id_round_match_pk" PRIMARY KEY("uid","showdown_id","round","match")
+);
+--> statement-breakpoint
+CREATE TABLE "showdowns" (
+	"id" text PRIMARY KEY NOT NULL,
+	"theme" text NOT NULL,
+	"titles" json NOT NULL,
+	"opened" boolean DEFAULT false NOT NULL,
+	"results" json DEFAULT '[]'::json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "marks" (
 	"uid" uuid NOT NULL,
 	"change" bigint NOT NULL,
@@ -270,6 +299,8 @@ ALTER TABLE "poll_counts" ADD CONSTRAINT "poll_counts_poll_id_polls_id_fk" FOREI
 ALTER TABLE "poll_votes" ADD CONSTRAINT "poll_votes_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "poll_votes" ADD CONSTRAINT "poll_votes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "polls" ADD CONSTRAINT "polls_owner_uid_users_uid_fk" FOREIGN KEY ("owner_uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "showdown_boxes" ADD CONSTRAINT "showdown_boxes_showdown_id_showdowns_id_fk" FOREIGN KEY ("showdown_id") REFERENCES "public"."showdowns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "showdown_ballots" ADD CONSTRAINT "showdown_ballots_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marks" ADD CONSTRAINT "marks_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_uid_users_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."users"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

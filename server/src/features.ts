@@ -16,6 +16,7 @@ import { indexNames } from './people/search';
 import { createTies } from './people/ties';
 import type { Clock, Context, Feature } from './platform/context';
 import type { WebApp } from './platform/webApp';
+import { showdownFeature } from './showdown/feature';
 import { syncFeature } from './sync/feature';
 import { createTitleCatalog } from './titles/catalog';
 import { titlesFeature } from './titles/feature';
@@ -49,6 +50,7 @@ export function createFeatures(context: Context, services: ServerServices): Feat
     listsFeature(context, catalog),
     discoverFeature(catalog),
     watchFeature(catalog),
+    showdownFeature(context, catalog, notifier),
     notificationsFeature(context, createTonightPicker(context.db, catalog, canons), services.push),
     peopleFeature(context, { catalog, canons, ties }),
   ];

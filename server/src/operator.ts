@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { seedCommand } from './operator/seedCommand';
 import { moderationCommands } from './people/commands';
 import { openDatabase } from './platform/database';
 import { exitOnStartupError, StartupError } from './platform/errors';
@@ -7,14 +9,18 @@ import { readSettings, settingsSchema } from './platform/settings';
 const commands = new Map(Object.entries(moderationCommands));
 
 function usage(): StartupError {
-  const lines = [...commands].map(
-    ([name, { argument = '', summary }]) => `  ${`${name} ${argument}`.padEnd(16)}${summary}`,
+  const lines = [['', seedCommand] as const, ...commands].map(
+    ([name, { argument = '', summary }]) => `  ${`${name} ${argument}`.trim().padEnd(16)}${summary}`,
   );
-  return new StartupError(['Usage: npm run operator -- COMMAND', ...lines].join('\n'));
+  return new StartupError(['Usage: npm run operator -- FILE or COMMAND', ...lines].join('\n'));
 }
 
-async function main([name, ...rest]: string[]): Promise<void> {
-  const command = commands.get(name);
+/** A bare word that names no file is more likely a mistyped command. */
+const isFile = (word: string): boolean => !commands.has(word) && (/[./]/.test(word) || existsSync(word));
+
+async function main(words: string[]): Promise<void> {
+  const [first = '', ...others] = words;
+  const [command, rest] = isFile(first) ? [seedCommand, words] : [commands.get(first), others];
   if (!command || rest.length !== (command.argument ? 1 : 0)) throw usage();
   const settings = readSettings(
     settingsSchema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true }),

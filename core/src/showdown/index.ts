@@ -1,0 +1,5 @@
+export * from './api';
+export * from './bracket';
+export * from './schedule';
+export * from './showdown';
+export * from './weeks';
