@@ -35,8 +35,13 @@ export default withRoomForVotes({
   },
   android: {
     package: APP_ID,
-    // expo-screen-capture asks for it to detect screenshots, which we don't do.
-    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
+    // The template and some libraries ask for these. The system's pickers need none of them.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: image('adaptive-icon.png'),
       monochromeImage: image('monochrome-icon.png'),
@@ -50,6 +55,7 @@ export default withRoomForVotes({
     })),
   },
   web: { favicon: path.relative(process.cwd(), image('favicon.png')), themeColor: BLACK, lang: 'en' },
+  // Not expo-secure-store's: its backup rules would leave the votes out of Android's backups.
   plugins: [
     ['expo-splash-screen', { image: image('splash-icon.png'), imageWidth: 160, backgroundColor: BLACK }],
     'expo-font',

@@ -1,0 +1,48 @@
+import { expect, it } from 'vitest';
+import { APP_FOLDER, runExpo } from '../../dev/expo';
+
+// What `expo prebuild` would write, without touching a developer's own native folders.
+const printed = await runExpo(APP_FOLDER, ['config', '--type', 'introspect', '--json'], {
+  PUBLIC_URL: 'https://reelbout.example',
+});
+const { android, ios } = JSON.parse(printed)._internal.modResults;
+const { manifest } = android.manifest;
+const [application] = manifest.application;
+
+it('Android asks only for what the app uses', () => {
+  const asked = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].split('.').at(-1));
+  expect(asked.sort()).toEqual(['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
+});
+
+it('iOS has a usage text for each permission, and no other', () => {
+  const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+  expect(Object.fromEntries(texts)).toEqual({
+    NSFaceIDUsageDescription: expect.stringContaining('unlock'),
+    NSPhotoLibraryUsageDescription: expect.stringContaining('profile picture'),
+  });
+});
+
+it('saved votes have room, and are part of backups', () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '128',
+  });
+  expect(application.$['android:allowBackup']).toBe('true');
+  expect(application.$).not.toHaveProperty('android:fullBackupContent');
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
+it("the server's poll, invite and profile links open the app", () => {
+  expect(ios.entitlements).toEqual({
+    'com.apple.developer.associated-domains': ['applinks:reelbout.example'],
+  });
+  const verified = application.activity[0]['intent-filter'].find(({ $ }) => $?.['android:autoVerify']);
+  expect(verified.data.map(({ $ }) => $['android:host'] + $['android:pathPrefix'])).toEqual([
+    'reelbout.example/poll/',
+    'reelbout.example/join/',
+    'reelbout.example/u/',
+  ]);
+});
