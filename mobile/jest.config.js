@@ -11,6 +11,7 @@ const UNTRANSPILED = [
   'react-redux',
   'immer',
   'uuid',
+  'simple-icons',
   'react-error-boundary',
 ];
 
@@ -32,4 +33,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/phone/support/startServer.js',
   globalTeardown: '<rootDir>/test/phone/support/stopServer.js',
   testTimeout: 120_000,
+  // A real app never ends, so its store's cache and retry timers outlive the test that launched it.
+  forceExit: true,
 };
