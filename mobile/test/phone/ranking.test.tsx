@@ -22,3 +22,23 @@ it('marks titles, votes, and finds the same canon after a restart', async () => 
   await press('Play trailer');
   expect(screen.UNSAFE_getByType('WebView').props.source.baseUrl).toBe('https://app.reelbout/');
 });
+
+it('searches for a title, places it, explains its rank and settles the top ten', async () => {
+  launchApp();
+  (await screen.findAllByRole('checkbox')).slice(0, 2).forEach((tile) => fireEvent.press(tile));
+  await press('Continue');
+  await press('Add titles');
+  fireEvent.press((await screen.findAllByRole('checkbox'))[0]);
+  await press('Continue');
+  await press('Settle my top ten');
+  expect(await screen.findByText('Top ten 0% settled')).toBeVisible();
+
+  await press('Search');
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'mirror');
+  await press(/^Mirror/);
+  await press('Rank now');
+  await press('Pick Mirror');
+  await press('Back');
+  await press('Why is it here?', 'tab');
+  expect(await screen.findByText('1 win')).toBeVisible();
+});
