@@ -22,7 +22,12 @@ export function ProfileScreen(): ReactNode {
         <Figures
           figures={[
             { label: 'Seen', count: seen, onPress: () => navigate('Canon') },
-            { label: 'Votes', count: votes, onPress: () => navigate('Tabs', { screen: 'Rank' }) },
+            {
+              label: 'Votes',
+              singular: 'Vote',
+              count: votes,
+              onPress: () => navigate('Tabs', { screen: 'Rank' }),
+            },
             { label: 'To watch', count: wanted, onPress: () => navigate('Watchlist') },
           ]}
         />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { WaitingInvite } from '../../components/lists/WaitingInvite';
 import { Recoverable } from '../../components/shell/Recoverable';
 import { Icon, type IconName } from '../../components/ui';
@@ -30,6 +31,8 @@ export const Tabs = createBottomTabNavigator({
       overflow: 'visible',
     },
     tabBarIconStyle: { height: 26 },
+    // A browser has no home bar to lift the labels off the screen's edge.
+    tabBarStyle: Platform.select({ web: { height: 58 } }),
   },
   screenListeners: { tabPress: haptics.select },
   layout: ({ children }) => <WaitingInvite>{children}</WaitingInvite>,

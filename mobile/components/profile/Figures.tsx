@@ -5,6 +5,8 @@ import { Tappable, Text } from '../ui';
 
 interface Figure {
   label: string;
+  /** Shown in place of the label under a count of 1. */
+  singular?: string;
   count: number;
   onPress: () => void;
 }
@@ -13,13 +15,13 @@ interface Figure {
 export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <View style={styles.figures}>
-      {figures.map(({ label, count, onPress }) => (
+      {figures.map(({ label, singular = label, count, onPress }) => (
         <Tappable key={label} aria-label={`${label}: ${count}`} onPress={onPress} style={styles.figure}>
           <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
             {count.toLocaleString('en')}
           </Text>
           <Text variant="caption" color="muted">
-            {label}
+            {count === 1 ? singular : label}
           </Text>
         </Tappable>
       ))}

@@ -4,7 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, POSTER_RATIO, radius, space } from '../../constants/theme';
 import { posterUrl } from '../../services/posters';
-import { useServices } from '../../store/hooks';
+import { useAppSelector, useServices } from '../../store/hooks';
+import { selectOffline } from '../../store/slices/connection';
 import { Text } from '../ui';
 
 const LARGE_WIDTH = 100;
@@ -19,7 +20,10 @@ interface Props {
 /** A poster, or the title's name on a grey card when there is none or it fails to load. */
 export function Poster({ title, width, children }: Props): ReactNode {
   const { serverUrl } = useServices();
-  const [failedUrl, setFailedUrl] = useState<string>();
+  const offline = useAppSelector(selectOffline);
+  const [failure, setFailure] = useState<{ url: string; offline: boolean }>();
+  // A picture that failed while offline gets another try once the server is back.
+  if (failure && failure.offline !== offline) setFailure(offline ? { ...failure, offline } : undefined);
   const url = title.posterPath && posterUrl(serverUrl, title.posterPath);
   const large = width >= LARGE_WIDTH;
   return (
@@ -29,7 +33,7 @@ export function Poster({ title, width, children }: Props): ReactNode {
         { width, height: width / POSTER_RATIO, borderRadius: large ? radius.card : radius.poster },
       ]}
     >
-      {url && url !== failedUrl ? (
+      {url && url !== failure?.url ? (
         <Image
           source={url}
           // Without it, the last title's poster would stay up until this one had loaded.
@@ -38,7 +42,7 @@ export function Poster({ title, width, children }: Props): ReactNode {
           aria-hidden
           draggable={false}
           cachePolicy="memory-disk"
-          onError={() => setFailedUrl(url)}
+          onError={() => setFailure({ url, offline })}
           style={StyleSheet.absoluteFill}
         />
       ) : (
@@ -48,8 +52,9 @@ export function Poster({ title, width, children }: Props): ReactNode {
           variant={large ? 'label' : 'caption'}
           color="secondary"
           centered
-          numberOfLines={large ? 6 : 3}
-          style={{ padding: large ? space.sm : 2 }}
+          numberOfLines={large ? 6 : 4}
+          allowFontScaling={large}
+          style={large ? styles.name : styles.smallName}
         >
           {title.name}
         </Text>
@@ -61,4 +66,6 @@ export function Poster({ title, width, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.raised },
+  name: { padding: space.sm },
+  smallName: { padding: 1, fontSize: 9, lineHeight: 12 },
 });
