@@ -1,5 +1,6 @@
 import { accountEndpoints } from '@reelbout/core';
 import type { MailService } from '../mail/mailService';
+import { clientOf } from '../platform/client';
 import type { Context, Feature } from '../platform/context';
 import { createLimit } from '../platform/limits';
 import { route } from '../platform/route';
@@ -21,7 +22,7 @@ export function accountsFeature(context: Context, mail: MailService, hooks: Acco
   return {
     routes: [
       route(accountEndpoints.requestCode, async ({ input, request }) => {
-        await limitClient(request.ip ?? '');
+        await limitClient(clientOf(request));
         return { requestId: await sendCode(context, mail, input.email) };
       }),
       route(accountEndpoints.verifyCode, async ({ input }) =>

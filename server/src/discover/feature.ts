@@ -29,5 +29,11 @@ async function discoverPage(catalog: TitleCatalog, country: string): Promise<Dis
 }
 
 export function discoverFeature(catalog: TitleCatalog): Feature {
-  return { routes: [route(discoverEndpoints.page, ({ input }) => discoverPage(catalog, input.country))] };
+  return {
+    routes: [
+      route(discoverEndpoints.page, ({ input, request }) =>
+        discoverPage(catalog.for(request), input.country),
+      ),
+    ],
+  };
 }

@@ -1,4 +1,5 @@
 import { historyEndpoints } from '@reelbout/core';
+import { clientOf } from '../platform/client';
 import type { Context, Feature } from '../platform/context';
 import { createLimit } from '../platform/limits';
 import { route } from '../platform/route';
@@ -15,8 +16,8 @@ export function historyFeature(context: Context, catalog: TitleCatalog): Feature
   return {
     routes: [
       route(historyEndpoints.match, async ({ input: { rows }, request }) => {
-        await limitRows(request.ip ?? '', rows.length);
-        return { matches: await matchRows(catalog, rows) };
+        await limitRows(clientOf(request), rows.length);
+        return { matches: await matchRows(catalog.for(request), rows) };
       }),
     ],
   };

@@ -8,8 +8,9 @@ import { nullIfUnavailable, TitlesUnavailable } from './errors';
 import type { Lifetime } from './lifetimes';
 import { tmdbAnswers } from './tables';
 import type { TitleStore } from './titleStore';
+import type { Lane } from './tmdb/backlog';
 import type { FetchedCard } from './tmdb/cards';
-import type { Lane, TmdbClient, TmdbRequest } from './tmdb/client';
+import type { TmdbCaller, TmdbRequest } from './tmdb/client';
 import { createSingleFlight, MAX_WAIT_MS, MAX_WAIT_WITH_COPY_MS, within } from './waiting';
 
 const ANSWERS_IN_MEMORY = 500;
@@ -37,9 +38,8 @@ interface Copy {
 
 export function createAnswerCache(
   { db, now }: CatalogContext,
-  tmdb: TmdbClient,
   store: TitleStore,
-): AnswerCache {
+): (tmdb: TmdbCaller) => AnswerCache {
   const memory = new LRUCache<string, Copy>({ max: ANSWERS_IN_MEMORY });
   const loadOnce = createSingleFlight<Cached<Copy>>();
   const renewOnce = createSingleFlight<Copy>();
@@ -49,7 +49,7 @@ export function createAnswerCache(
     .where(eq(tmdbAnswers.key, sql.placeholder('key')))
     .prepare('tmdb_answer');
 
-  async function ask<Value>(request: TmdbRequest<Value>, lane: Lane): Promise<Value> {
+  async function ask<Value>(tmdb: TmdbCaller, request: TmdbRequest<Value>, lane: Lane): Promise<Value> {
     const value = await tmdb.get(request, lane);
     if (value === null) throw new TitlesUnavailable();
     return value;
@@ -94,15 +94,15 @@ export function createAnswerCache(
     return { ...(copy.value as Value), stale: copy.stale };
   }
 
-  return {
-    read: (request, lifetime) => cached(request.address, lifetime, () => ask(request, 'urgent')),
+  return (tmdb) => ({
+    read: (request, lifetime) => cached(request.address, lifetime, () => ask(tmdb, request, 'urgent')),
     readTitles: (request, lifetime, lane = 'urgent') =>
       cached(request.address, lifetime, async () => {
-        const { titles, ...rest } = await ask(request, lane);
+        const { titles, ...rest } = await ask(tmdb, request, lane);
         return { ...rest, titles: await store.saveCards(titles) };
       }),
     async purge() {
       await db.delete(tmdbAnswers).where(lt(tmdbAnswers.keepUntil, now()));
     },
-  };
+  });
 }

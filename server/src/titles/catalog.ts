@@ -1,4 +1,6 @@
 import { summaryOf, type OfferCountry, type Provider, type Title } from '@reelbout/core';
+import type { Request } from 'express';
+import { clientOf } from '../platform/client';
 import { createAnswerCache, type Cached, type TitlePage } from './answerCache';
 import type { CatalogContext } from './context';
 import { createDetailsCache, type DetailsCache } from './detailsCache';
@@ -24,6 +26,8 @@ import { wellKnownPage } from './wellKnown';
  * or throws TitlesUnavailable (a 503) if there is none. Answers are shared: copy before sorting.
  */
 export interface TitleCatalog extends DetailsCache, TitleSearch {
+  /** The same catalog, with its TMDB calls counted as this client's. Routes use it, so that clients share TMDB fairly. */
+  for(request: Request): TitleCatalog;
   /** Those of the ids that PostgreSQL knows, in the order asked for. Never calls TMDB. */
   summaries(ids: string[]): Promise<Title[]>;
   trending(period: TrendingPeriod, page?: number): Promise<TitlePage>;
@@ -42,42 +46,51 @@ export interface TitleCatalog extends DetailsCache, TitleSearch {
 export function createTitleCatalog(context: CatalogContext): TitleCatalog {
   const tmdb = createTmdbClient(context);
   const store = createTitleStore(context);
-  const cache = createAnswerCache(context, tmdb, store);
+  const [answersFor, detailsFor] = [createAnswerCache(context, store), createDetailsCache(context, store)];
 
-  async function discover(options: DiscoverOptions, lifetime: Lifetime): Promise<TitlePage> {
-    const request = discoverRequest(options);
-    return request ? cache.readTitles(request, lifetime) : { titles: [], more: false, stale: false };
+  // The client is worked out only when TMDB is called, which a cached read never does.
+  function catalogFor(client: () => string): TitleCatalog {
+    const caller = tmdb.callerFor(client);
+    const cache = answersFor(caller);
+
+    async function discover(options: DiscoverOptions, lifetime: Lifetime): Promise<TitlePage> {
+      const request = discoverRequest(options);
+      return request ? cache.readTitles(request, lifetime) : { titles: [], more: false, stale: false };
+    }
+
+    return {
+      ...detailsFor(caller),
+      ...createTitleSearch(cache),
+      for: (request) => catalogFor(() => clientOf(request)),
+      summaries: async (ids) => (await store.readCards(ids)).map(summaryOf),
+      trending: (period, page = 1) => cache.readTitles(trendingRequest(period, page), LIFETIMES.trending),
+      nowPlaying: (country, page = 1) =>
+        cache.readTitles(nowPlayingRequest(country, page), LIFETIMES.nowPlaying),
+      discover: (options) => discover(options, LIFETIMES.discover),
+      wellKnown: (page) =>
+        within(
+          MAX_WAIT_MS,
+          wellKnownPage(page, (shelf) => discover(shelf, LIFETIMES.reference)),
+        ),
+      countries: () => cache.read(countriesRequest, LIFETIMES.reference),
+      async services(country) {
+        const [film, tv] = await Promise.all([
+          cache.read(servicesRequest('film', country), LIFETIMES.reference),
+          cache.read(servicesRequest('tv', country), LIFETIMES.reference),
+        ]);
+        const placed = distinct([...film.services, ...tv.services].sort((a, b) => a.place - b.place));
+        return {
+          services: placed.map(({ id, name, logoPath }) => ({ id, name, logoPath })),
+          stale: film.stale || tv.stale,
+        };
+      },
+      async purge() {
+        await cache.purge();
+        await store.purge();
+      },
+      stop: tmdb.stop,
+    };
   }
 
-  return {
-    ...createDetailsCache(context, tmdb, store),
-    ...createTitleSearch(cache),
-    summaries: async (ids) => (await store.readCards(ids)).map(summaryOf),
-    trending: (period, page = 1) => cache.readTitles(trendingRequest(period, page), LIFETIMES.trending),
-    nowPlaying: (country, page = 1) =>
-      cache.readTitles(nowPlayingRequest(country, page), LIFETIMES.nowPlaying),
-    discover: (options) => discover(options, LIFETIMES.discover),
-    wellKnown: (page) =>
-      within(
-        MAX_WAIT_MS,
-        wellKnownPage(page, (shelf) => discover(shelf, LIFETIMES.reference)),
-      ),
-    countries: () => cache.read(countriesRequest, LIFETIMES.reference),
-    async services(country) {
-      const [film, tv] = await Promise.all([
-        cache.read(servicesRequest('film', country), LIFETIMES.reference),
-        cache.read(servicesRequest('tv', country), LIFETIMES.reference),
-      ]);
-      const placed = distinct([...film.services, ...tv.services].sort((a, b) => a.place - b.place));
-      return {
-        services: placed.map(({ id, name, logoPath }) => ({ id, name, logoPath })),
-        stale: film.stale || tv.stale,
-      };
-    },
-    async purge() {
-      await cache.purge();
-      await store.purge();
-    },
-    stop: tmdb.stop,
-  };
+  return catalogFor(() => 'the server itself');
 }

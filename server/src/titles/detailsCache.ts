@@ -6,7 +6,8 @@ import type { CatalogContext } from './context';
 import { nullIfUnavailable, TitlesUnavailable } from './errors';
 import { DETAILS_FRESH_MS, DETAILS_USABLE_MS, PARTIAL_DETAILS_FRESH_MS } from './lifetimes';
 import type { StoredTitle, TitleStore } from './titleStore';
-import type { Lane, TmdbClient } from './tmdb/client';
+import type { Lane } from './tmdb/backlog';
+import type { TmdbCaller } from './tmdb/client';
 import { detailsRequest } from './tmdb/requests';
 import { createSingleFlight, MAX_WAIT_MS, MAX_WAIT_WITH_COPY_MS, within } from './waiting';
 
@@ -29,9 +30,8 @@ export interface DetailsCache {
 
 export function createDetailsCache(
   { logger, now }: CatalogContext,
-  tmdb: TmdbClient,
   store: TitleStore,
-): DetailsCache {
+): (tmdb: TmdbCaller) => DetailsCache {
   const memory = new LRUCache<string, StoredTitle>({ max: TITLES_IN_MEMORY });
   const loadOnce = createSingleFlight<Cached<TitleDetails> | null>();
   const renewOnce = createSingleFlight<boolean>();
@@ -58,7 +58,7 @@ export function createDetailsCache(
   }
 
   /** Says whether it worked. It never rejects, since often nobody waits for it. */
-  function renew(id: string, lane: Lane): Promise<boolean> {
+  function renew(tmdb: TmdbCaller, id: string, lane: Lane): Promise<boolean> {
     // The id becomes part of TMDB's address, and not every caller is a checked route.
     const request = detailsRequest(parseInput(titleIdSchema, id));
     if (lane === 'urgent') tmdb.hurry(request);
@@ -74,11 +74,11 @@ export function createDetailsCache(
     });
   }
 
-  async function load(id: string, country: string): Promise<Cached<TitleDetails> | null> {
+  async function load(tmdb: TmdbCaller, id: string, country: string): Promise<Cached<TitleDetails> | null> {
     let title = (await read([id], country)).get(id);
     if (!isFresh(title)) {
       const patience = title?.checkedAt ? MAX_WAIT_WITH_COPY_MS : MAX_WAIT_MS;
-      const renewed = await within(patience, renew(id, 'urgent')).catch(nullIfUnavailable);
+      const renewed = await within(patience, renew(tmdb, id, 'urgent')).catch(nullIfUnavailable);
       if (renewed) title = (await read([id], country)).get(id);
       else if (!title) throw new TitlesUnavailable();
       else return title.details && { ...title.details, stale: !title.gone };
@@ -86,10 +86,11 @@ export function createDetailsCache(
     return title?.details ? { ...title.details, stale: false } : null;
   }
 
-  const details: DetailsCache['details'] = (id, country) => loadOnce(country + id, () => load(id, country));
+  const details = (tmdb: TmdbCaller, id: string, country: string): ReturnType<typeof load> =>
+    loadOnce(country + id, () => load(tmdb, id, country));
 
-  return {
-    details,
+  return (tmdb) => ({
+    details: (id, country) => details(tmdb, id, country),
 
     async lookup(askedIds, country, { budgetMs = LOOKUP_BUDGET_MS } = {}) {
       const ids = [...new Set(askedIds)];
@@ -101,9 +102,9 @@ export function createDetailsCache(
 
       let stale = false;
       const renewals = needed.map(async (id) => {
-        if (!(await renew(id, 'bulk'))) stale = true;
+        if (!(await renew(tmdb, id, 'bulk'))) stale = true;
       });
-      for (const id of expired.filter(isUsable)) void renew(id, 'idle');
+      for (const id of expired.filter(isUsable)) void renew(tmdb, id, 'idle');
       if (needed.length > 0) {
         await within(budgetMs, Promise.all(renewals)).catch(nullIfUnavailable);
         for (const [id, title] of await read(needed, country)) found.set(id, title);
@@ -117,8 +118,8 @@ export function createDetailsCache(
     },
 
     async recommendations(id) {
-      const title = await details(id, ANY_COUNTRY);
+      const title = await details(tmdb, id, ANY_COUNTRY);
       return { titles: title ? await store.readRecommended(id) : [], stale: title?.stale ?? false };
     },
-  };
+  });
 }

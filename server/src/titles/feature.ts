@@ -8,20 +8,22 @@ import { imageRoute } from './images';
 export function titlesFeature(context: Context, catalog: TitleCatalog): Feature {
   return {
     routes: [
-      route(titleEndpoints.search, ({ input }) => catalog.search(input.q)),
-      route(titleEndpoints.trending, async () => {
-        const { titles, stale } = await catalog.trending('week');
+      route(titleEndpoints.search, ({ input, request }) => catalog.for(request).search(input.q)),
+      route(titleEndpoints.trending, async ({ request }) => {
+        const { titles, stale } = await catalog.for(request).trending('week');
         return { titles, stale };
       }),
-      route(titleEndpoints.wellKnown, ({ input }) => catalog.wellKnown(input.page)),
-      route(titleEndpoints.details, async ({ input }) => {
-        const title = await catalog.details(input.id, input.country);
+      route(titleEndpoints.wellKnown, ({ input, request }) => catalog.for(request).wellKnown(input.page)),
+      route(titleEndpoints.details, async ({ input, request }) => {
+        const title = await catalog.for(request).details(input.id, input.country);
         if (!title) throw notFound('That title isn’t in the film database.');
         return title;
       }),
-      route(titleEndpoints.lookup, ({ input }) => catalog.lookup(input.ids, input.country)),
-      route(titleEndpoints.countries, () => catalog.countries()),
-      route(titleEndpoints.services, ({ input }) => catalog.services(input.country)),
+      route(titleEndpoints.lookup, ({ input, request }) =>
+        catalog.for(request).lookup(input.ids, input.country),
+      ),
+      route(titleEndpoints.countries, ({ request }) => catalog.for(request).countries()),
+      route(titleEndpoints.services, ({ input, request }) => catalog.for(request).services(input.country)),
       imageRoute(context),
     ],
     jobs: [{ name: 'purge_titles', schedule: '20 4 * * *', run: catalog.purge }],

@@ -3,7 +3,7 @@ import type { AnswerCache, Cached } from './answerCache';
 import { distinct } from './distinct';
 import { nullIfUnavailable } from './errors';
 import { LIFETIMES } from './lifetimes';
-import type { Lane } from './tmdb/client';
+import type { Lane } from './tmdb/backlog';
 import { imdbMatchRequest, searchAllRequest, searchTypeRequest } from './tmdb/requests';
 import { MAX_WAIT_MS, within } from './waiting';
 

@@ -5,5 +5,9 @@ import type { TitleCatalog } from '../titles/catalog';
 import { findCandidates } from './candidates';
 
 export function watchFeature(catalog: TitleCatalog): Feature {
-  return { routes: [route(watchEndpoints.candidates, ({ input }) => findCandidates(catalog, input))] };
+  return {
+    routes: [
+      route(watchEndpoints.candidates, ({ input, request }) => findCandidates(catalog.for(request), input)),
+    ],
+  };
 }

@@ -16,7 +16,7 @@ function newClient(callsPerSecond, logger = createLogger('silent')) {
   const client = createTmdbClient({ settings, logger });
   onTestFinished(client.stop);
   tmdb.answer('fine');
-  return client;
+  return client.callerFor(() => 'someone');
 }
 
 test('calls past the rate wait their turn, and a person’s go first', async () => {
