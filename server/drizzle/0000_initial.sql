@@ -166,13 +166,6 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
-CREATE TABLE "socket_io_attachments" (
-	"id" bigserial NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now(),
-	"payload" "bytea",
-	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
-);
---> statement-breakpoint
 CREATE TABLE "poll_counts" (
 	"poll_id" uuid NOT NULL,
 	"slot" smallint NOT NULL,

@@ -2,6 +2,7 @@ import { healthEndpoint } from '@reelbout/core';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createClient } from '../../dev/client';
+import { clientOf } from '../src/platform/client';
 import { createLimit } from '../src/platform/limits';
 import { createLogger } from '../src/platform/logger';
 import { readSettings, settingsSchema } from '../src/platform/settings';
@@ -38,6 +39,18 @@ describe('HTTP', () => {
     expect(await response.json()).toEqual({ error: { code, message: expect.any(String) } });
   });
 
+  it.each([
+    ['/title/movie:603', '*/*', 200],
+    ['/title/movie%3A603', '*/*', 200],
+    ['/title/movie:603.', 'text/html', 200],
+    ['/_expo/static/js/gone.js', '*/*', 404],
+    ['/api/nothing', 'text/html', 404],
+  ])('answers %s, asked for as %s, with %i', async (path, accept, status) => {
+    const response = await fetch(stack.url + path, { headers: { accept } });
+    expect(response.status).toBe(status);
+    expect((await response.text()).includes('<title>')).toBe(status === 200);
+  });
+
   it('takes a member’s token and refuses an unknown one', async () => {
     const member = await addMember(stack);
     expect((await member.attempt(healthEndpoint, {})).status).toBe(200);
@@ -67,6 +80,15 @@ describe('limits', () => {
     await limit('a');
     await limit('b');
     await expect(limit('a')).rejects.toThrow('Too many. Try again in 10 minutes.');
+  });
+
+  it.each([
+    ['2001:db8:0:1::7', '2001:DB8::1:aaaa:bbbb:cccc:dddd', true],
+    ['2001:db8:0:1::7', '2001:db8:0:2::7', false],
+    ['::ffff:192.0.2.1', '192.0.2.1', true],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2', false],
+  ])('count %s and %s as one client: %s', (ip, other, same) => {
+    expect(clientOf({ ip }) === clientOf({ ip: other })).toBe(same);
   });
 });
 

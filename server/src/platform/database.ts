@@ -1,4 +1,3 @@
-import { userInfo } from 'node:os';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -6,14 +5,12 @@ import { runMigrations as migrateJobs } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_FOLDER } from '../paths';
+import { connectionOptions, createPool, type ConnectionSettings } from './connections';
 import { StartupError } from './errors';
 import { workerLogger } from './jobs';
 
 /** The pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
-
-// Like psql, take the system's user when the address names none; pg looks only at $USER.
-pg.defaults.user ??= userInfo().username;
 
 const MIGRATION_LOCK = 0x7265656c;
 
@@ -25,29 +22,31 @@ export function unreachableDatabase(url: string, error: unknown): StartupError {
   );
 }
 
-export async function openDatabase(
-  { DATABASE_URL, DATABASE_POOL_SIZE }: { DATABASE_URL: string; DATABASE_POOL_SIZE: number },
-  logger: Logger,
-): Promise<{ db: Database; pool: pg.Pool }> {
-  const pool = new pg.Pool({
-    connectionString: DATABASE_URL,
-    max: DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: 8_000,
-  });
-  // An error event that nobody hears ends the process; the pool replaces a lost connection by itself.
-  const noteLostConnection = (err: Error): void => logger.warn({ err }, 'database connection lost');
-  pool.on('error', noteLostConnection).on('connect', (client) => client.on('error', noteLostConnection));
-
+/** On connections of its own, since a migration may take any time. */
+async function migrateAll(settings: ConnectionSettings, logger: Logger): Promise<void> {
+  // A lost connection also fails the query that was on it.
+  const ignore = (): void => {};
+  const pool = new pg.Pool(connectionOptions(settings, 'migrations'));
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const client = await pool
     .connect()
-    .catch((error) => Promise.reject(unreachableDatabase(DATABASE_URL, error)));
+    .catch((error) => Promise.reject(unreachableDatabase(settings.DATABASE_URL, error)));
   try {
     // Servers that start together take turns. Closing the connection frees the lock.
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
     await migrateJobs({ pgPool: pool, logger: workerLogger(logger) });
   } finally {
-    client.release(true);
+    client.release();
+    await pool.end();
   }
+}
+
+export async function openDatabase(
+  settings: ConnectionSettings & { DATABASE_POOL_SIZE: number },
+  logger: Logger,
+): Promise<{ db: Database; pool: pg.Pool }> {
+  await migrateAll(settings, logger);
+  const pool = createPool(settings, 'queries', settings.DATABASE_POOL_SIZE, logger);
   return { db: drizzle(pool, { casing: 'snake_case' }), pool };
 }

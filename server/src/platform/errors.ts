@@ -1,6 +1,7 @@
 import type { ErrorBody } from '@reelbout/core';
 import type { Logger } from 'pino';
 import type * as z from 'zod';
+import { isDatabaseOutage } from './outage';
 
 /** A refusal meant for the caller. The app shows its message as it is. */
 export class ApiError extends Error {
@@ -30,6 +31,8 @@ export function exitOnStartupError(error: unknown): never {
 export const notSignedIn = (): ApiError => new ApiError(401, 'not_signed_in', 'Sign in to continue.');
 export const forbidden = (message: string): ApiError => new ApiError(403, 'forbidden', message);
 export const notFound = (message: string): ApiError => new ApiError(404, 'not_found', message);
+export const databaseDown = (): ApiError =>
+  new ApiError(503, 'database_down', 'Reelbout is unavailable right now. Try again in a moment.');
 
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const parsed = schema.safeParse(input);
@@ -46,6 +49,10 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   if (status === 413) return new ApiError(413, 'too_large', 'That request is too large.');
   if (status >= 400 && status < 500)
     return new ApiError(status, 'bad_request', 'That request could not be read.');
+  if (isDatabaseOutage(error)) {
+    logger.warn({ err: error }, 'database unavailable');
+    return databaseDown();
+  }
   logger.error({ err: error }, 'request failed');
   return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again in a moment.');
 }

@@ -1,5 +1,5 @@
 import compression from 'compression';
-import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
+import express, { type ErrorRequestHandler, type Express, type Request, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { Authenticate, Context, Feature } from './context';
@@ -52,6 +52,12 @@ function errorAnswer(logger: Logger): ErrorRequestHandler {
   };
 }
 
+/** A dot marks a missing file, unless a browser opens it as a page: links pick up a sentence's full stop. */
+function asksForScreen({ method, path, headers }: Request): boolean {
+  const isRead = method === 'GET' || method === 'HEAD';
+  return isRead && (!path.includes('.') || !!headers.accept?.includes('text/html'));
+}
+
 export function createHttpApp(
   { settings, logger }: Context,
   features: Feature[],
@@ -68,8 +74,8 @@ export function createHttpApp(
     ),
   );
   app.use(...features.flatMap((feature) => feature.pages ?? []), webApp.serveFiles);
-  // Any other address without a file ending is a screen of the app.
-  app.get(/^[^.]*$/, async (_request, response) => {
+  app.use(async (request, response, next) => {
+    if (!asksForScreen(request)) return next();
     response.set('Cache-Control', 'no-cache').send(await webApp.readPage());
   });
   app.use(() => {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { WEB_BUILD_FOLDER } from '../paths';
+import { DEFAULT_TIMEOUT_SECONDS } from './connections';
 import { StartupError } from './errors';
 
 const webAddress = z
@@ -20,7 +21,8 @@ export const settingsSchema = z.object({
   TMDB_IMAGE_URL: webAddress.default('https://image.tmdb.org/t/p'),
   TMDB_CALLS_PER_SECOND: z.coerce.number().int().min(1).default(30),
   TRUST_PROXY: z.coerce.number('must be a count of hops').int().min(0).default(0),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(12),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+  DATABASE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(DEFAULT_TIMEOUT_SECONDS),
   WEB_BUILD_FOLDER: z.string().default(WEB_BUILD_FOLDER),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

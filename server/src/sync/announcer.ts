@@ -5,24 +5,27 @@ const GATHER_MS = 1_000;
 
 interface Announcer {
   announce(uid: string, cursor: number): void;
-  /** Drops what is still gathering. A device catches up when it rejoins or returns to the foreground. */
+  /** Sends what is still gathering, for the devices on other server processes. */
   stop(): void;
 }
 
 /** Tells a member's devices of a run of batches once, so that they don't pull and refit after each. */
 export function createAnnouncer(live: Live): Announcer {
   const gathering = new Map<string, number>();
+  let timer: NodeJS.Timeout | undefined;
 
-  function publish(uid: string): void {
-    const cursor = gathering.get(uid);
-    if (gathering.delete(uid)) live.publish(syncChannel, uid, { cursor });
+  // All members' at once, so that they reach the other processes in one round trip.
+  function publish(): void {
+    clearTimeout(timer);
+    for (const [uid, cursor] of gathering) live.publish(syncChannel, uid, { cursor });
+    gathering.clear();
   }
 
   return {
     announce(uid, cursor) {
-      if (!gathering.has(uid)) setTimeout(publish, GATHER_MS, uid).unref();
+      if (gathering.size === 0) timer = setTimeout(publish, GATHER_MS).unref();
       gathering.set(uid, Math.max(cursor, gathering.get(uid) ?? 0));
     },
-    stop: () => gathering.clear(),
+    stop: publish,
   };
 }
