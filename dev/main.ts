@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { exitOnStartupError } from '@reelbout/server/platform/errors';
 import type { Environment } from '@reelbout/server/platform/settings';
 import { proxyBundler } from './bundlerProxy';
+import { demoClock } from './clock';
 import { siblingDatabaseUrl } from './database';
 import { seedDemo } from './demo';
 import { startBundler } from './expo';
@@ -39,7 +40,7 @@ async function main(environment: Environment): Promise<void> {
     : { DATABASE_URL: siblingDatabaseUrl('demo') };
   const stack = await startStack({
     environment: { HOST, PORT, PUBLIC_URL: browserUrl, LOG_LEVEL: 'warn', ...titleSource },
-    services: { webApp },
+    services: { now: demoClock, webApp },
   });
   webApp.forwardReloads(stack.server.http);
   const demoLogins = TMDB_TOKEN ? null : await seedDemo(stack);

@@ -1,10 +1,12 @@
 import type { Stack } from '../stack';
 import { seedList } from './lists';
 import { seedPeople } from './people';
+import { seedShowdown } from './showdown';
 
 /** Fills the development database on every start, so each area's seeding is harmless to repeat. Gives what to print. */
 export async function seedDemo(stack: Stack): Promise<string> {
   const members = await seedPeople(stack);
+  await seedShowdown(stack, members);
   return [
     'Demo members. Sign in with an address, and its code shows here.',
     ...members.map(({ email, about }) => `  ${email.padEnd(25)}  ${about}`),
