@@ -8,7 +8,7 @@ import { inspect } from './support/inspect';
 import { allowPush, expectPush, tapLatestPush } from './support/push';
 import { button, cutServer, text } from './support/steps';
 
-test.use({ stackOptions: { services: { now: () => new Date('2027-01-07T19:00:00Z') } } });
+test.use({ timezoneId: 'UTC', stackOptions: { services: { now: () => new Date('2027-01-07T19:00:00Z') } } });
 
 const toggle = (page, name) => page.getByRole('switch', { name });
 
@@ -19,7 +19,7 @@ async function gainFollower(stack, { uid }, profile) {
 
 test('the bell and the inbox are live, and each row opens its subject', async ({ page, stack }) => {
   const { context } = stack.server;
-  const member = await addMember(stack, { country: 'US', services: ['netflix'] });
+  const member = await addMember(stack, { timeZone: 'UTC', country: 'US', services: ['netflix'] });
   await signInAs(page, stack, member);
   await button(page, 'Inbox').click();
   await expect(text(page, 'Nothing here yet')).toBeVisible();
@@ -39,7 +39,7 @@ test('the bell and the inbox are live, and each row opens its subject', async ({
   await member.call(syncEndpoints.push, {
     statuses: [{ title: toTitle(pick), status: 'want', updatedAt: 1 }],
   });
-  await context.pool.query(`update users set private = true, time_zone = 'UTC' where uid = $1`, [member.uid]);
+  await context.pool.query(`update users set private = true where uid = $1`, [member.uid]);
   await context.pool.query(`select graphile_worker.add_job('sweep_evenings')`);
   await gainFollower(stack, member, {
     handle: 'maximiliana_von_film',

@@ -9,7 +9,7 @@ export const KINDS: Record<NotificationKind, { icon: IconName; label: string; de
   tonight: {
     icon: 'moon-outline',
     label: "Tonight's pick",
-    detail: 'From your watchlist, at 7 each evening',
+    detail: 'Each evening at 7',
   },
 };
 

@@ -2,18 +2,29 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import mark from '../../assets/images/mark.png';
+import { typeScale } from '../../constants/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 
 export function Wordmark(): ReactNode {
   return (
-    <View style={layout.row}>
-      <Image source={mark} alt="" aria-hidden contentFit="contain" style={styles.mark} />
+    <View style={[layout.row, styles.line]}>
       <Text role="heading" variant="display" allowFontScaling={false}>
         Reelbout
       </Text>
+      <Image source={mark} alt="" aria-hidden contentFit="contain" style={styles.mark} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ mark: { width: 36, height: 30 } });
+const styles = StyleSheet.create({
+  // In a crowded header the mark wraps out of sight, and the name stays whole.
+  line: {
+    height: typeScale.display.lineHeight,
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+  },
+  mark: { width: 36, height: 30 },
+});

@@ -31,12 +31,16 @@ export function usePushRegistration(): void {
   useEffect(() => {
     if (!session || !token) return;
     let current = true;
+    let retry: ReturnType<typeof setTimeout> | undefined;
     const send = async (failures: number): Promise<void> => {
-      if (!current) return;
       const { error } = await dispatch(callEndpoint(notificationEndpoints.registerPush, { token, platform }));
-      if (error && isPassing(error)) setTimeout(() => send(failures + 1), retryDelay(failures));
+      if (current && error && isPassing(error))
+        retry = setTimeout(() => send(failures + 1), retryDelay(failures));
     };
     void send(0);
-    return () => void (current = false);
+    return () => {
+      current = false;
+      clearTimeout(retry);
+    };
   }, [dispatch, session, token]);
 }
