@@ -35,7 +35,7 @@ export function TabHeader({ title, actions, hidden }: TabHeaderProps): ReactNode
               {title}
             </Text>
           ) : (
-            <Wordmark />
+            <Wordmark yields />
           )}
         </View>
         {actions}

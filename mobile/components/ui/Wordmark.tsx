@@ -6,9 +6,10 @@ import { typeScale } from '../../constants/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 
-export function Wordmark(): ReactNode {
+/** With `yields`, the mark wraps out of sight where there is room only for the name. */
+export function Wordmark({ yields }: { yields?: boolean }): ReactNode {
   return (
-    <View style={[layout.row, styles.line]}>
+    <View style={[layout.row, yields && styles.line]}>
       <Text role="heading" variant="display" allowFontScaling={false}>
         Reelbout
       </Text>
@@ -18,7 +19,6 @@ export function Wordmark(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // In a crowded header the mark wraps out of sight, and the name stays whole.
   line: {
     height: typeScale.display.lineHeight,
     flexDirection: 'row-reverse',

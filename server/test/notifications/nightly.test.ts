@@ -31,8 +31,8 @@ const { pool } = stack.server.context;
 
 /** Empties the server, at a time when it is evening in none of the zones used here. */
 async function startOn(date) {
+  await sweepAt(`${date}T12:00:00Z`);
   await pool.query('delete from users; delete from nightly_rounds');
-  clock.set(`${date}T12:00:00Z`);
 }
 
 const edits = (titles, status) => titles.map((title) => ({ title: toTitle(title), status, updatedAt: 1 }));

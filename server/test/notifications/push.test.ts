@@ -1,6 +1,8 @@
 import { accountEndpoints, notificationEndpoints, peopleEndpoints } from '@reelbout/core';
+import { io } from 'socket.io-client';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createClient } from '../../../dev/client';
+import { RELAY_PATH } from '../../../dev/pushProtocol';
 import { openSession } from '../../src/accounts/sessions';
 import { addMember, stackForFile } from '../support';
 import { eventually, inboxOf, jobsDone, memberWithPhone, settled, watchInbox } from './support';
@@ -79,4 +81,13 @@ test('a sender that hangs holds up no request, socket or job', async () => {
   await jobsDone(stack);
   await eventually(() => [heard.length, send.mock.calls.length]).toEqual([8, 8]);
   expect(send.mock.calls.filter(([, signal]) => !signal.aborted).length).toBeGreaterThan(2);
+});
+
+test("the development relay holds a push until its device connects, and gives it nobody else's", async () => {
+  const [other, member] = [await memberWithPhone(stack), await memberWithPhone(stack)];
+  await tokensReached(other);
+  await tokensReached(member);
+  const device = io(stack.url, { path: RELAY_PATH, transports: ['websocket'], auth: { token: member.uid } });
+  onTestFinished(() => void device.close());
+  expect(await new Promise((resolve) => device.once('push', resolve))).toMatchObject({ uid: member.uid });
 });
