@@ -5,6 +5,7 @@ export * from './history';
 export * from './lists';
 export * from './notifications';
 export * from './people';
+export * from './polls';
 export * from './ranking';
 export * from './showdown';
 export * from './sync';

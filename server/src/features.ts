@@ -16,6 +16,8 @@ import { indexNames } from './people/search';
 import { createTies } from './people/ties';
 import type { Clock, Context, Feature } from './platform/context';
 import type { WebApp } from './platform/webApp';
+import { uncountPollVotes } from './polls/ballots';
+import { pollsFeature } from './polls/feature';
 import { showdownFeature } from './showdown/feature';
 import { syncFeature } from './sync/feature';
 import { createTitleCatalog } from './titles/catalog';
@@ -41,13 +43,14 @@ export function createFeatures(context: Context, services: ServerServices): Feat
     accountsFeature(context, services.mail, {
       onRenamed: [indexNames],
       onGoingPublic: [ties.approveAll],
-      onDeleting: [ties.uncountAll, leaveAllLists(context)],
+      onDeleting: [ties.uncountAll, leaveAllLists(context), uncountPollVotes],
     }),
     mediaFeature(context),
     syncFeature(context, catalog),
     titlesFeature(context, catalog),
     historyFeature(context, catalog),
     listsFeature(context, catalog),
+    pollsFeature(context, catalog),
     discoverFeature(catalog),
     watchFeature(catalog),
     showdownFeature(context, catalog, notifier),

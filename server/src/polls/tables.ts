@@ -1,4 +1,4 @@
-import type { Title } from '@reelbout/core';
+import type { PollSide, Title } from '@reelbout/core';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -40,7 +40,7 @@ export const pollVotes = pgTable(
       .references(() => polls.id, { onDelete: 'cascade' }),
     uid: uuid().references(() => users.uid, { onDelete: 'cascade' }),
     deviceId: uuid(),
-    side: text().$type<'left' | 'right'>().notNull(),
+    side: text().$type<PollSide>().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.pollId, table.deviceId),
