@@ -3,11 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { RootNavigator } from './app/RootNavigator';
+import { Entrance } from './app/Entrance';
 import { SignInPrompt } from './components/auth/SignInPrompt';
-import { WatchUpkeep } from './components/deck/WatchUpkeep';
 import { LockGate, WhileUnlocked } from './components/lock/LockGate';
-import { PeopleUpkeep } from './components/people/PeopleUpkeep';
 import { Recoverable } from './components/shell/Recoverable';
 import { SavingNotice } from './components/shell/SavingNotice';
 import { StartupGate } from './components/shell/StartupGate';
@@ -29,9 +27,7 @@ export function App({ services }: { services: AppServices }): ReactNode {
               <StartupGate>
                 <LockGate>
                   <SavingNotice />
-                  <WatchUpkeep />
-                  <PeopleUpkeep />
-                  <RootNavigator />
+                  <Entrance />
                   <SignInPrompt />
                   <WhileUnlocked>
                     <ToastHost />

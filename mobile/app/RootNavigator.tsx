@@ -1,9 +1,15 @@
-import { createStaticNavigation, DarkTheme, type StaticParamList } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  useNavigationContainerRef,
+  type StaticParamList,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useMemo, type ReactNode } from 'react';
 import { NotificationUpkeep } from '../components/notifications/NotificationUpkeep';
 import { Recoverable } from '../components/shell/Recoverable';
+import { GoBack } from '../components/ui/BackButton';
 import { colors } from '../constants/theme';
 import { useLinksAfterUnlock } from '../hooks/lock/useLinksAfterUnlock';
 import { useAppSelector, useServices } from '../store/hooks';
@@ -14,6 +20,7 @@ import { listScreens } from './lists/screens';
 import { notificationScreens } from './notifications/screens';
 import { WelcomeScreen } from './onboarding/WelcomeScreen';
 import { peopleScreens } from './people/screens';
+import { pollScreens } from './polls/screens';
 import { rankingScreens } from './ranking/screens';
 import { settingsScreens } from './settings/screens';
 import { Tabs } from './tabs/Tabs';
@@ -27,7 +34,9 @@ const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ children }) => <NotificationUpkeep>{children}</NotificationUpkeep>,
   screenLayout: ({ children, navigation }) => (
-    <Recoverable onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</Recoverable>
+    <Recoverable onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+      <GoBack value={navigation.goBack}>{children}</GoBack>
+    </Recoverable>
   ),
   screens: {
     Welcome: { screen: WelcomeScreen, if: useIsNewcomer, linking: 'welcome' },
@@ -40,6 +49,7 @@ const RootStack = createNativeStackNavigator({
     ...listScreens,
     ...notificationScreens,
     ...peopleScreens,
+    ...pollScreens,
     ...rankingScreens,
     ...titleScreens,
     ...watchScreens,
@@ -69,7 +79,8 @@ const theme = {
 
 const documentTitle = { formatter: () => 'Reelbout' };
 
-export function RootNavigator(): ReactNode {
+export function RootNavigator({ signingIn }: { signingIn?: boolean }): ReactNode {
+  const navigation = useNavigationContainerRef();
   const { serverUrl } = useServices();
   const links = useLinksAfterUnlock();
   // A link opens on top of the tabs, so Back works and onboarding is not in the way.
@@ -82,5 +93,13 @@ export function RootNavigator(): ReactNode {
     }),
     [links, serverUrl],
   );
-  return <Navigation theme={theme} linking={linking} documentTitle={documentTitle} />;
+  return (
+    <Navigation
+      ref={navigation}
+      onReady={() => signingIn && navigation.navigate('SignIn')}
+      theme={theme}
+      linking={linking}
+      documentTitle={documentTitle}
+    />
+  );
 }

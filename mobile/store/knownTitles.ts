@@ -6,7 +6,10 @@ import type { RootState } from './types';
 const MAX_MATCHES = 40;
 
 /** A title that the device can draw without the server. */
-export function selectKnownTitle(state: RootState, titleId: string): Title | undefined {
+export function selectKnownTitle(
+  state: Pick<RootState, 'marks' | 'recentTitles'>,
+  titleId: string,
+): Title | undefined {
   return selectMark(state, titleId)?.title ?? state.recentTitles.find((title) => title.id === titleId);
 }
 

@@ -3,6 +3,7 @@ import { api } from '../services/api';
 import { canonSlice } from './slices/canon';
 import { connectionSlice } from './slices/connection';
 import { deckSlice } from './slices/deck';
+import { deviceSlice } from './slices/device';
 import { importJobSlice } from './slices/importJob';
 import { importRunSlice } from './slices/importRun';
 import { lockSlice } from './slices/lock';
@@ -27,6 +28,7 @@ const slices = combineSlices(
   canonSlice,
   connectionSlice,
   deckSlice,
+  deviceSlice,
   importJobSlice,
   importRunSlice,
   lockSlice,

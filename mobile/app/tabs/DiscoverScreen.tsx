@@ -6,6 +6,7 @@ import { DiscoverSkeleton } from '../../components/discover/DiscoverSkeleton';
 import { Hero } from '../../components/discover/Hero';
 import { SectionRail } from '../../components/discover/SectionRail';
 import { TabPage } from '../../components/navigation/TabPage';
+import { DebatesRail } from '../../components/polls/DebatesRail';
 import { IconButton, ReadPlaceholder, RetryBanner } from '../../components/ui';
 import { colors, HEADER_HEIGHT, space } from '../../constants/theme';
 import { useDiscover } from '../../hooks/discover/useDiscover';
@@ -50,6 +51,7 @@ export function DiscoverScreen(): ReactNode {
           <DiscoverSkeleton />
         </ReadPlaceholder>
       )}
+      <DebatesRail refreshing={refreshing} />
     </TabPage>
   );
 }

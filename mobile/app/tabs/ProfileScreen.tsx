@@ -41,6 +41,7 @@ export function ProfileScreen(): ReactNode {
         <Row icon="bookmark-outline" label="Watchlist" onPress={() => navigate('Watchlist')} />
         <Row icon="moon-outline" label="Tonight" onPress={() => navigate('Tonight')} />
         <Row icon="list-outline" label="Shared lists" onPress={() => navigate('Lists')} />
+        <Row icon="stats-chart-outline" label="My polls" onPress={() => navigate('MyPolls')} />
       </RowGroup>
     </TabPage>
   );

@@ -33,6 +33,12 @@ export function TitleActions({ title }: { title: Title }): ReactNode {
         onPress={() => toggle('want')}
       />
       <IconAction label="Rank now" icon="podium-outline" color="text" onPress={rankNow} />
+      <IconAction
+        label="Create poll"
+        icon="stats-chart-outline"
+        color="text"
+        onPress={() => navigation.navigate('NewPoll', { titleId: title.id })}
+      />
     </ActionRow>
   );
 }

@@ -7,9 +7,11 @@ import { EmptyState, layout, RetryBanner, SectionHeading, SkeletonRows } from '.
 /** The titles that match what is typed, or trending ones until something is. */
 export function TitleResults({
   text,
+  exceptId,
   renderRow,
 }: {
   text: string;
+  exceptId?: string;
   renderRow: (title: Title) => ReactElement;
 }): ReactNode {
   const { query, titles, read } = useTitleSearch(text);
@@ -18,7 +20,7 @@ export function TitleResults({
     : 'Only the titles already on this device can be searched right now.';
   return (
     <FlatList
-      data={titles}
+      data={titles?.filter(({ id }) => id !== exceptId)}
       keyExtractor={(title) => title.id}
       renderItem={({ item }) => renderRow(item)}
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useAppStore } from '../../store/hooks';
-import { selectIsMember } from '../../store/membership';
-import { promptShown } from '../../store/slices/signInPrompt';
+import { useAppDispatch } from '../../store/hooks';
+import { actAsMember } from '../../store/slices/signInPrompt';
 
 /**
  * Runs a member's action at once. A guest is shown `reason`, a sentence such as "Sign in to follow
@@ -10,12 +9,10 @@ import { promptShown } from '../../store/slices/signInPrompt';
  */
 export function useRequireMember(): (reason: string, action: () => void) => void {
   const navigation = useNavigation();
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   return useCallback(
-    (reason, action) => {
-      if (selectIsMember(store.getState())) action();
-      else store.dispatch(promptShown({ reason, action, openSignIn: () => navigation.navigate('SignIn') }));
-    },
-    [navigation, store],
+    (reason, action) =>
+      dispatch(actAsMember({ reason, action, openSignIn: () => navigation.navigate('SignIn') })),
+    [dispatch, navigation],
   );
 }

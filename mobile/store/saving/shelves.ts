@@ -1,4 +1,4 @@
-import { titleSchema } from '@reelbout/core';
+import { titleSchema, uuidSchema } from '@reelbout/core';
 import * as z from 'zod';
 import { reelsSchema } from '../slices/reels';
 import { importShelf } from './importShelf';
@@ -30,5 +30,6 @@ export const OWNER_SHELVES: Shelf[] = [
 /** Saved once for the device, whoever uses it. */
 export const DEVICE_SHELVES: Shelf[] = [
   sessionShelf,
+  wholeShelf('device', z.object({ id: uuidSchema.optional() })),
   wholeShelf('onboarding', z.object({ finished: z.boolean() })),
 ];

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { selectIsMember } from '../membership';
 import type { AppThunk } from '../types';
 
 /** Held here, since signing in can unmount the component that asked. */
@@ -20,7 +21,14 @@ export const signInPromptSlice = createSlice({
   },
 });
 
-export const { promptShown, promptAccepted, promptDropped } = signInPromptSlice.actions;
+export const { promptAccepted, promptDropped } = signInPromptSlice.actions;
+
+export function actAsMember(prompt: SignInPrompt): AppThunk {
+  return (dispatch, getState) => {
+    if (selectIsMember(getState())) prompt.action();
+    else dispatch(signInPromptSlice.actions.promptShown(prompt));
+  };
+}
 
 export function carryOnAfterSignIn(): AppThunk {
   return (dispatch, getState) => {
