@@ -2,6 +2,7 @@ import { accountsFeature } from './accounts/feature';
 import { discoverFeature } from './discover/feature';
 import { healthFeature } from './health/feature';
 import { historyFeature } from './history/feature';
+import { linksFeature } from './links/feature';
 import { listsFeature } from './lists/feature';
 import { leaveAllLists } from './lists/members';
 import type { MailService } from './mail/mailService';
@@ -22,6 +23,7 @@ import { showdownFeature } from './showdown/feature';
 import { syncFeature } from './sync/feature';
 import { createTitleCatalog } from './titles/catalog';
 import { titlesFeature } from './titles/feature';
+import { createImageLoader } from './titles/images';
 import { watchFeature } from './watch/feature';
 
 /** What an entry point hands to the server. */
@@ -35,6 +37,7 @@ export interface ServerServices {
 /** Every area of the server, each given the parts of the others that it needs. */
 export function createFeatures(context: Context, services: ServerServices): Feature[] {
   const catalog = createTitleCatalog(context);
+  const loadImage = createImageLoader(context);
   const notifier = createNotifier(context);
   const canons = createMemberCanons(context.db);
   const ties = createTies(context, notifier);
@@ -47,10 +50,11 @@ export function createFeatures(context: Context, services: ServerServices): Feat
     }),
     mediaFeature(context),
     syncFeature(context, catalog),
-    titlesFeature(context, catalog),
+    titlesFeature(catalog, loadImage),
     historyFeature(context, catalog),
     listsFeature(context, catalog),
     pollsFeature(context, catalog),
+    linksFeature(context, services.webApp, loadImage),
     discoverFeature(catalog),
     watchFeature(catalog),
     showdownFeature(context, catalog, notifier),

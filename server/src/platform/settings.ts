@@ -7,6 +7,18 @@ const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })
   .transform((url) => url.replace(/\/+$/, ''));
 
+const fingerprints = z
+  .string()
+  .transform((list) =>
+    list
+      .toUpperCase()
+      .split(/[\s,]+/)
+      .filter(Boolean),
+  )
+  .pipe(
+    z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 hex pairs joined by colons')),
+  );
+
 export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
   HOST: z.string().default('0.0.0.0'),
@@ -20,6 +32,13 @@ export const settingsSchema = z.object({
   TMDB_BASE_URL: webAddress.default('https://api.themoviedb.org/3'),
   TMDB_IMAGE_URL: webAddress.default('https://image.tmdb.org/t/p'),
   TMDB_CALLS_PER_SECOND: z.coerce.number().int().min(1).default(30),
+  APPLE_TEAM_ID: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: fingerprints.optional(),
   TRUST_PROXY: z.coerce.number('must be a count of hops').int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   DATABASE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(DEFAULT_TIMEOUT_SECONDS),

@@ -20,8 +20,8 @@ type CastBallot = (ballot: Voter & { id: string; side: PollSide }) => Promise<Po
 /** One statement stores the vote, counts it and reads the poll. The unique indexes turn a second vote away. */
 export function createBallotBox(db: Database): CastBallot {
   const [id, uid, deviceId] = ['id', 'uid', 'deviceId'].map((name) => sql`${sql.placeholder(name)}::uuid`);
-  // Members who share a phone each get a vote: only the first of them claims the device.
-  const claimedDevice = sql`case when not exists (
+  // Members who share a phone each get a vote: only the first claims the device, and none in a debate.
+  const claimedDevice = sql`case when pair is null and not exists (
     select from ${pollVotes} where poll_id = ${id} and device_id = ${deviceId} and uid <> ${uid}
   ) then ${deviceId} end`;
   const stored = db.$with('stored').as(

@@ -1,11 +1,11 @@
 import { titleEndpoints } from '@reelbout/core';
-import type { Context, Feature } from '../platform/context';
+import type { Feature } from '../platform/context';
 import { notFound } from '../platform/errors';
 import { route } from '../platform/route';
 import type { TitleCatalog } from './catalog';
-import { imageRoute } from './images';
+import { imageRoute, type ImageLoader } from './images';
 
-export function titlesFeature(context: Context, catalog: TitleCatalog): Feature {
+export function titlesFeature(catalog: TitleCatalog, loadImage: ImageLoader): Feature {
   return {
     routes: [
       route(titleEndpoints.search, ({ input, request }) => catalog.for(request).search(input.q)),
@@ -24,7 +24,7 @@ export function titlesFeature(context: Context, catalog: TitleCatalog): Feature 
       ),
       route(titleEndpoints.countries, ({ request }) => catalog.for(request).countries()),
       route(titleEndpoints.services, ({ input, request }) => catalog.for(request).services(input.country)),
-      imageRoute(context),
+      imageRoute(loadImage),
     ],
     jobs: [{ name: 'purge_titles', schedule: '20 4 * * *', run: catalog.purge }],
     stop: catalog.stop,

@@ -46,7 +46,10 @@ async function download(url: string): Promise<Image | null> {
   return { type, bytes: Buffer.concat(chunks) };
 }
 
-export function imageRoute({ settings, logger }: Context): Route {
+/** Gives the image at a path such as `/w500/a.jpg`, or null if TMDB has none. Throws TitlesUnavailable. */
+export type ImageLoader = (path: string) => Promise<Image | null>;
+
+export function createImageLoader({ settings, logger }: Context): ImageLoader {
   const memory = new LRUCache<string, Image>({
     maxSize: IMAGE_MEMORY_BYTES,
     sizeCalculation: (image) => image.bytes.length,
@@ -69,9 +72,12 @@ export function imageRoute({ settings, logger }: Context): Route {
     }
   }
 
+  return async (path) => memory.get(path) ?? loadOnce(path, () => load(path));
+}
+
+export function imageRoute(loadImage: ImageLoader): Route {
   return route(titleEndpoints.image, async ({ input, response }) => {
-    const path = `/${input.size}/${input.file}`;
-    const image = memory.get(path) ?? (await loadOnce(path, () => load(path)));
+    const image = await loadImage(`/${input.size}/${input.file}`);
     if (!image) throw notFound('There is no such image.');
     response.set(IMAGE_HEADERS).type(image.type);
     return image.bytes;
