@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { afterAll, expect, it } from 'vitest';
 import { APP_FOLDER, runExpo } from '../../dev/expo';
 
@@ -17,14 +18,28 @@ function ownSourcesIn(folder) {
 
 const isForDevelopment = (source) => /(^|\/)(dev|e2e|bench|test)\//.test(source);
 
-it.each(['ios', 'android', 'web'])('the %s bundle exports, with nothing from dev/', async (platform) => {
+async function exported(platform) {
   const folder = path.join(output, platform);
+  if (existsSync(folder)) return folder;
   // Hermes' compiler has no build for Linux on Arm.
   const flags = ['--platform', platform, '--output-dir', folder, '--source-maps', '--no-bytecode'];
   await runExpo(APP_FOLDER, ['export', ...flags], { PUBLIC_URL: 'https://reelbout.example' });
-  const sources = ownSourcesIn(folder);
+  return folder;
+}
+
+it.each(['ios', 'android', 'web'])('the %s bundle exports, with nothing from dev/', async (platform) => {
+  const sources = ownSourcesIn(await exported(platform));
   expect(sources).toContainEqual(expect.stringContaining('RankScreen'));
   expect(sources.filter(isForDevelopment)).toEqual([]);
+});
+
+it("the page's own scripts, which are all that a poll link needs, are under 500 KB gzipped", async () => {
+  const folder = await exported('web');
+  const page = readFileSync(path.join(folder, 'index.html'), 'utf8');
+  const sizes = [...page.matchAll(/<script[^>]* src="(.*?)"/g)].map(
+    ([, script]) => gzipSync(readFileSync(path.join(folder, script))).length,
+  );
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(500_000);
 });
 
 it('the server builds, with nothing from dev/', () => {

@@ -10,7 +10,7 @@ const linkedPollId = /^\/poll\/([\w-]+)\/?$/.exec(window.location.pathname)?.[1]
 let downloaded: typeof WholeAppModule | undefined;
 
 async function download(): Promise<typeof downloaded> {
-  return (downloaded ??= await import('./WholeApp').catch(() => undefined));
+  return (downloaded ??= await import('./WholeApp').catch((error) => void console.error(error)));
 }
 
 if (!linkedPollId) void download();

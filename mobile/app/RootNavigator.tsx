@@ -2,6 +2,7 @@ import {
   createStaticNavigation,
   DarkTheme,
   useNavigationContainerRef,
+  type ParamListBase,
   type StaticParamList,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -80,7 +81,7 @@ const theme = {
 const documentTitle = { formatter: () => 'Reelbout' };
 
 export function RootNavigator({ signingIn }: { signingIn?: boolean }): ReactNode {
-  const navigation = useNavigationContainerRef();
+  const navigation = useNavigationContainerRef<ParamListBase>();
   const { serverUrl } = useServices();
   const links = useLinksAfterUnlock();
   // A link opens on top of the tabs, so Back works and onboarding is not in the way.
