@@ -1,4 +1,5 @@
 import { pollEndpoints, type Poll } from '@reelbout/core';
+import { clientOf } from '../platform/client';
 import type { Context, Feature } from '../platform/context';
 import { ApiError } from '../platform/errors';
 import { route } from '../platform/route';
@@ -21,8 +22,8 @@ export function pollsFeature(context: Context, catalog: TitleCatalog): Feature {
 
   return {
     routes: [
-      route(pollEndpoints.create, async ({ input, viewer: { uid } }) => {
-        await createPoll(context, catalog, uid, input);
+      route(pollEndpoints.create, async ({ input, viewer: { uid }, request }) => {
+        await createPoll(context, catalog.for(request), uid, input);
         return requirePoll(input.id, { uid });
       }),
       route(pollEndpoints.mine, async ({ viewer }) => ({ polls: await readOwnPolls(db, viewer.uid) })),
@@ -32,7 +33,7 @@ export function pollsFeature(context: Context, catalog: TitleCatalog): Feature {
       route(pollEndpoints.vote, ({ input, viewer, request }) => {
         if (viewer) return castBallot({ ...input, uid: viewer.uid });
         if (!input.deviceId) throw new ApiError(400, 'bad_input', "deviceId: A guest's vote needs one.");
-        limitGuests(request.ip ?? '');
+        limitGuests(clientOf(request));
         return castBallot(input);
       }),
       route(pollEndpoints.delete, async ({ input, viewer }) => {

@@ -1,6 +1,7 @@
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { addMember } from '../../../../dev/members';
+import { setDebate } from '../../../../dev/polls';
 import { listenOnLoopback } from '../../../../dev/ports';
 import { startStack } from '../../../../dev/stack';
 
@@ -9,6 +10,7 @@ const stack = await startStack();
 /** What tests in other processes may ask of the stack, through `askTestServer`. */
 const questions = {
   member: (profile) => addMember(stack, profile),
+  debate: (options) => setDebate(stack, options),
   code: ({ email }) => ({ code: stack.mail.codeFor(email) }),
 };
 const desk = createServer(async (request, response) => {
