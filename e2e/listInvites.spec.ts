@@ -24,7 +24,7 @@ for (const restart of [false, true]) {
     }
     await finishSignIn(page, stack, 'newcomer@reelbout.test');
     await expect(page).toHaveURL(`/lists/${id}`);
-    await expect(text(page, /2\smembers/)).toBeVisible();
+    await expect(text(page, '2 members')).toBeVisible();
     await button(page, 'Back').click();
     await openTab(page, 'Profile');
     await expect(button(page, 'Shared lists')).toBeVisible();
@@ -63,12 +63,12 @@ test('a removed member is shut out at once, and only a new link lets them back',
   await button(page, 'Replace the link').click();
   await expect(page.getByTestId('invite-link')).not.toContainText(inviteCode);
   await brunos.goto(await page.getByTestId('invite-link').textContent());
-  await expect(text(page, /3\smembers/)).toBeVisible();
+  await expect(text(page, '3 members')).toBeVisible();
 
   await button(brunos, 'List options').click();
   await button(brunos, 'Leave list').click();
   await button(brunos, 'Leave').click();
-  await expect(text(page, /2\smembers/)).toBeVisible();
+  await expect(text(page, '2 members')).toBeVisible();
 });
 
 test('the owner renames and deletes a list', async ({ page, stack }) => {

@@ -69,7 +69,7 @@ test("acceptance 9: an invited member joins, and their vote changes the owner's 
   const brunos = await newDevice();
   await signInAs(brunos, stack, bruno);
   await brunos.goto(link);
-  await expect(text(page, /2\smembers/)).toBeVisible();
+  await expect(text(page, '2 members')).toBeVisible();
   await button(brunos, 'Vote').click();
   const [winner, loser] = await pickLeft(brunos);
   await inspect(brunos, 'list-vote');
@@ -83,7 +83,7 @@ test("acceptance 9: an invited member joins, and their vote changes the owner's 
   await button(brunos, 'Back').click();
   await openTab(brunos, 'Profile');
   await button(brunos, 'Shared lists').click();
-  await expect(row(brunos, /Friday film club.*2\smembers/)).toBeVisible();
+  await expect(row(brunos, /Friday film club.*2 members/)).toBeVisible();
   await inspect(brunos, 'lists');
 });
 
@@ -100,7 +100,7 @@ test("a list shows each member's rank, disagreement and agreement, and slides in
   await expect(page.getByRole('listitem')).toHaveText([/You#1/, /Bruno Salgado#1/, /Chloé Marchand#6/]);
   await inspect(page, 'list-title');
   await button(page, 'Remove').click();
-  await expect(text(page, /5\stitles/)).toBeVisible();
+  await expect(text(page, '5 films')).toBeVisible();
   await button(page, 'Put back').click();
   await expect(row(page, 'disagreement')).toHaveCount(1);
 

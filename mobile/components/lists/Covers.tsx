@@ -5,7 +5,7 @@ import { colors, POSTER_RATIO } from '../../constants/theme';
 import { Poster } from '../title/Poster';
 import { Icon } from '../ui';
 
-const BLANK = { name: '' };
+const NAMELESS = { name: '' };
 /** How far the two posters behind stand out, as a share of a poster's width. */
 const SPREAD = 0.4;
 
@@ -28,11 +28,11 @@ export function Covers({
         ];
         return (
           <View key={side} style={[styles.behind, { transform }]}>
-            <Poster title={behind[place] ?? BLANK} width={posterWidth} />
+            <Poster title={{ ...behind[place], ...NAMELESS }} width={posterWidth} />
           </View>
         );
       })}
-      <Poster title={first ?? BLANK} width={posterWidth}>
+      <Poster title={first ?? NAMELESS} width={posterWidth}>
         {!first && (
           <View style={[StyleSheet.absoluteFill, styles.centred, styles.blank]}>
             <Icon name="people" size={posterWidth / 2.4} color="muted" />

@@ -22,7 +22,7 @@ export function ListHeader({ list, leaders, onInvite }: Props): ReactNode {
       <View style={[layout.row, styles.head]}>
         <Covers titles={leaders} posterWidth={56} />
         <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant="heading">
+          <Text role="heading" aria-level={2} variant={list.name.length > 20 ? 'subheading' : 'heading'}>
             {list.name}
           </Text>
           <Text variant="small" color="secondary">

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { consensusOf, type Standing } from '@reelbout/core';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { space } from '../../constants/theme';
@@ -28,6 +28,8 @@ export function ListPage({ list, read }: { list: MyList; read: Read<object> }): 
   // Read ahead, so that voting starts at once and offline.
   useRead(listsApi.endpoints.myListVotes, { id });
   const standings = useMemo(() => consensusOf(titles, members), [titles, members]);
+  // In a browser a hidden screen has no size, so on its return the rows would fly in from the corner.
+  const onShow = useDeferredValue(useIsFocused());
   const [tab, setTab] = useState(TABS[0].value);
   const [inviting, setInviting] = useState(false);
   const [openedId, setOpenedId] = useState<string>();
@@ -44,7 +46,7 @@ export function ListPage({ list, read }: { list: MyList; read: Read<object> }): 
         data={tab === 'Consensus' ? standings : []}
         keyExtractor={({ title }) => title.id}
         renderItem={({ item }) => renderRow(item)}
-        itemLayoutAnimation={REORDERING}
+        itemLayoutAnimation={onShow ? REORDERING : undefined}
         // Every vote redraws the rows that are mounted.
         windowSize={5}
         contentContainerStyle={layout.list}

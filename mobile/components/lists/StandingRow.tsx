@@ -1,4 +1,4 @@
-import { membersByRank, type Standing } from '@reelbout/core';
+import { membersByRank, ranksFrom, type Standing } from '@reelbout/core';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
@@ -16,20 +16,23 @@ interface Props {
   onOpen: (titleId: string) => void;
 }
 
+/** Among many voters, the extremes and the user's own rank stand for the rest. */
+function describeCrowd({ slot, best, worst }: Standing, { me }: MyList): string {
+  const range = best === worst ? `All #${best}` : `#${best} to #${worst}`;
+  const mine = ranksFrom(me.scores)[slot];
+  return mine ? `${range} · You #${mine}` : range;
+}
+
 export const StandingRow = memo(function StandingRow({ list, standing, onOpen }: Props): ReactNode {
   const { title, rank, score, voters, disputed } = standing;
-  // In a crowd, the two extremes and the user stand for the rest.
-  const shown = membersByRank(list.members, standing.slot)
-    .slice(0, voters)
-    .filter(
-      ({ member }, place) =>
-        voters <= MAX_RANKS_SHOWN || place === 0 || place === voters - 1 || member === list.me,
-    );
+  const crowd = voters > MAX_RANKS_SHOWN && describeCrowd(standing, list);
+  const shown = crowd ? [] : membersByRank(list.members, standing.slot).slice(0, voters);
   const turnout = voters > 0 ? `${voters} of ${list.members.length}` : 'No votes yet';
   const spoken = [
     rank ? `${rank}. ${title.name}` : title.name,
     score === null ? turnout : `score ${Math.round(score)}, ${turnout} voted`,
     disputed && 'disagreement',
+    crowd,
     ...shown.map((vote) => `${nameOf(vote.member, list)} #${vote.rank}`),
   ];
   return (
@@ -60,13 +63,13 @@ export const StandingRow = memo(function StandingRow({ list, standing, onOpen }:
           <View key={vote.member.uid} style={styles.vote}>
             <Avatar person={vote.member.person} size={20} />
             <Text variant="smallFigure" color={vote.member === list.me ? 'text' : 'secondary'}>
-              {vote.rank}
+              #{vote.rank}
             </Text>
           </View>
         ))}
-        {voters > shown.length && (
-          <Text variant="caption" color="muted">
-            +{voters - shown.length} more
+        {crowd && (
+          <Text variant="caption" color="secondary">
+            {crowd}
           </Text>
         )}
       </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
 import type { MyList } from '../../hooks/lists/useSharedList';
 import type { Together } from '../../hooks/lists/useTogether';
 import { Avatar } from '../profile/Avatar';
@@ -31,8 +32,10 @@ export function WhoIsHere({ list, together: { presentUids, setPresent }, onDone 
             onPress: () => setPresent(allHere ? [] : everyone),
           }}
         />
-        <Text color="secondary">
-          {"You'll get the title that the least keen of you ranks highest, on your services if one is."}
+        <Text color="secondary" style={styles.rule}>
+          {
+            "You'll get the title that the least keen of you ranks highest. Those on your services come first."
+          }
         </Text>
         {list.members.map((member) => (
           <ChoiceRow
@@ -57,3 +60,5 @@ export function WhoIsHere({ list, together: { presentUids, setPresent }, onDone 
     </>
   );
 }
+
+const styles = StyleSheet.create({ rule: { marginBottom: space.sm } });

@@ -23,8 +23,11 @@ export function useListVotes(list: SharedList): ListVotes {
   const [voidIds, setVoidIds] = useState(() =>
     selectPending(getState(), listEndpoints.undoVote).map(({ voteId }) => voteId),
   );
-  // Once on leaving, in place of once a vote.
-  useEffect(() => () => void dispatch(listsApi.util.invalidateTags([listTags.votes(id)])), [dispatch, id]);
+  // Once on leaving, in place of once a vote. The list too, in case a network lets no socket through.
+  useEffect(
+    () => () => void dispatch(listsApi.util.invalidateTags([listTags.votes(id), listTags.list(id)])),
+    [dispatch, id],
+  );
 
   const votes = useMemo(() => {
     const byId = new Map([...(stored ?? []), ...recent].map((vote) => [vote.voteId, vote]));

@@ -94,15 +94,16 @@ async function assembleList(tx: Database, id: string, viewerUid: string): Promis
     .where(eq(listMembers.listId, id))
     .orderBy(listMembers.position);
   const titles = listed.map(({ title }) => title);
+  const titleIds = titles.map((title) => title.id);
   return {
     ...list,
     inviteCode: list.ownerUid === viewerUid ? inviteCode : undefined,
     memberUids: Object.fromEntries(members.map(({ stored }) => [stored.uid, true])),
-    titleIds: titles.map((title) => title.id),
+    titleIds,
     titles,
     ownTitleIds: listed.filter(({ addedBy }) => addedBy === viewerUid).map(({ title }) => title.id),
     members: members.map(({ stored, person, shown }) => ({
-      ...opinionOf(stored, titles),
+      ...opinionOf(stored, titleIds),
       person: shown ? person : null,
     })),
   };

@@ -4,7 +4,7 @@ import { ApiError, forbidden, notFound } from '../platform/errors';
 import type { TitleCatalog } from '../titles/catalog';
 import { TitlesUnavailable } from '../titles/errors';
 import type { Change, Seat } from './change';
-import { readTitles, refit } from './scores';
+import { readTitleIds, refit } from './scores';
 import { listMembers, listTitles, listVotes } from './tables';
 
 /** A summary is the same in every country. */
@@ -36,8 +36,8 @@ async function refitVotersOn(seat: Seat, titleIds: string[]): Promise<Change> {
     .select({ uid: listMembers.uid, unseenIds: listMembers.unseenIds })
     .from(listMembers)
     .where(and(eq(listMembers.listId, list.id), inArray(listMembers.uid, voterUids)));
-  const titles = voters.length > 0 ? await readTitles(seat) : [];
-  for (const voter of voters) await refit({ ...seat, ...voter }, titles);
+  const listedIds = voters.length > 0 ? await readTitleIds(seat) : [];
+  for (const voter of voters) await refit({ ...seat, ...voter }, listedIds);
   return {};
 }
 
@@ -45,7 +45,7 @@ export async function addTitles(seat: Seat, titles: Title[]): Promise<Change | u
   const { tx, list, uid } = seat;
   if (!titles.every(({ id }) => fitsKind(id, list.kind)))
     throw new ApiError(400, 'wrong_kind', `This list is for ${list.kind === 'film' ? 'films' : 'TV'} only.`);
-  const listed = new Set((await readTitles(seat)).map(({ id }) => id));
+  const listed = new Set(await readTitleIds(seat));
   const added = titles.filter(({ id }) => !listed.has(id));
   if (added.length === 0) return;
   const room = MAX_LIST_TITLES - listed.size;

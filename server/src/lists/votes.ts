@@ -1,14 +1,14 @@
-import { countOf, type ListVote, type Title } from '@reelbout/core';
+import { countOf, type ListVote } from '@reelbout/core';
 import { and, eq, not } from 'drizzle-orm';
 import { ApiError } from '../platform/errors';
 import { ofMember, type Change, type Seat } from './change';
-import { readTitles, readVotes, refit } from './scores';
+import { readTitleIds, readVotes, refit } from './scores';
 import { listVotes } from './tables';
 
 const MAX_VOTES_PER_MEMBER = 4_000;
 
-function requireListed(titles: Title[], ...titleIds: string[]): void {
-  if (!titleIds.every((titleId) => titles.some(({ id }) => id === titleId)))
+function requireListed(listedIds: string[], ...titleIds: string[]): void {
+  if (!titleIds.every((titleId) => listedIds.includes(titleId)))
     throw new ApiError(409, 'not_in_list', "That title isn't in the list any more.");
 }
 
@@ -23,11 +23,11 @@ export async function castVote(
     const message = `You can cast at most ${countOf(MAX_VOTES_PER_MEMBER, 'vote')} in one list.`;
     throw new ApiError(409, 'too_many_votes', message);
   }
-  const titles = await readTitles(seat);
-  requireListed(titles, leftId, rightId);
+  const listedIds = await readTitleIds(seat);
+  requireListed(listedIds, leftId, rightId);
   const vote = { id: voteId, leftId, rightId, result, retracted: false };
   await tx.insert(listVotes).values({ ...vote, listId: list.id, uid, version: list.version });
-  return { opinion: await refit(seat, titles, [...votes, vote]) };
+  return { opinion: await refit(seat, listedIds, [...votes, vote]) };
 }
 
 export async function undoVote(seat: Seat, { voteId }: { voteId: string }): Promise<Change | undefined> {
@@ -37,7 +37,7 @@ export async function undoVote(seat: Seat, { voteId }: { voteId: string }): Prom
     .where(
       and(ofMember(listVotes, seat.list.id, seat.uid), eq(listVotes.id, voteId), not(listVotes.retracted)),
     );
-  if (rowCount) return { opinion: await refit(seat, await readTitles(seat)) };
+  if (rowCount) return { opinion: await refit(seat, await readTitleIds(seat)) };
 }
 
 export async function markSeen(
@@ -45,11 +45,9 @@ export async function markSeen(
   { titleId, seen }: { titleId: string; seen: boolean },
 ): Promise<Change | undefined> {
   if (seat.unseenIds.includes(titleId) !== seen) return;
-  const titles = await readTitles(seat);
-  requireListed(titles, titleId);
+  const listedIds = await readTitleIds(seat);
+  requireListed(listedIds, titleId);
   // Going by the titles drops the marks on removed ones, which keeps the marks bounded.
-  const unseenIds = titles
-    .map(({ id }) => id)
-    .filter((id) => (id === titleId ? !seen : seat.unseenIds.includes(id)));
-  return { opinion: await refit({ ...seat, unseenIds }, titles) };
+  const unseenIds = listedIds.filter((id) => (id === titleId ? !seen : seat.unseenIds.includes(id)));
+  return { opinion: await refit({ ...seat, unseenIds }, listedIds) };
 }
