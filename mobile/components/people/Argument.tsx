@@ -26,4 +26,4 @@ export function Argument({ mine, theirs }: { mine: CommonTitle; theirs: CommonTi
   );
 }
 
-const styles = StyleSheet.create({ ranks: { alignItems: 'center', gap: space.xs } });
+const styles = StyleSheet.create({ ranks: { alignItems: 'center', gap: space.xs, paddingTop: space.sm } });

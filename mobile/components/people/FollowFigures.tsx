@@ -16,7 +16,7 @@ export function FollowFigures({ handle, counts }: Props): ReactNode {
   return (
     <Figures
       figures={[
-        { label: 'Followers', count: counts.followers, onPress: open('followers') },
+        { label: 'Followers', singular: 'Follower', count: counts.followers, onPress: open('followers') },
         { label: 'Following', count: counts.following, onPress: open('following') },
       ]}
     />

@@ -1,19 +1,9 @@
-import type { InfiniteData, TypedUseQuery } from '@reduxjs/toolkit/query/react';
 import type { ListedPerson, PeoplePage } from '@reelbout/core';
-import type { BaseQuery } from '../../services/api';
 import { peopleApi, type PeopleSource } from '../../services/peopleApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectSignedInUser } from '../../store/membership';
 import { selectQueuedWrites, tieAfter, type Tie } from '../../store/ties';
-import { useRead, type Read } from '../useRead';
-
-type Pages = InfiniteData<PeoplePage, unknown>;
-
-const { name, useInfiniteQuery } = peopleApi.endpoints.peoplePages;
-const pagesAsOneRead = {
-  name,
-  useQuery: useInfiniteQuery as unknown as TypedUseQuery<Pages, PeopleSource, BaseQuery>,
-};
+import { usePagedRead, type PagedRead } from '../usePagedRead';
 
 /** What puts someone on a list of mine. */
 const MY_LISTS: Record<PeopleSource['list'], Partial<Tie>> = {
@@ -23,14 +13,10 @@ const MY_LISTS: Record<PeopleSource['list'], Partial<Tie>> = {
   blocked: { blocked: true },
 };
 
-export function usePeopleList(source: PeopleSource): {
-  people: ListedPerson[] | undefined;
-  read: Read<Pages>;
-  /** Undefined on the last page. */
-  loadMore?: () => void;
-} {
-  const read = useRead(pagesAsOneRead, source);
-  const { hasNextPage, fetchNextPage } = useInfiniteQuery(source);
+export function usePeopleList(
+  source: PeopleSource,
+): PagedRead<PeoplePage> & { people: ListedPerson[] | undefined } {
+  const { read, loadMore } = usePagedRead(peopleApi.endpoints.peoplePages, source);
   const writes = useAppSelector(selectQueuedWrites);
   const me = useAppSelector(selectSignedInUser);
   const known = 'handle' in source && source.handle !== me?.handle ? {} : MY_LISTS[source.list];
@@ -41,6 +27,6 @@ export function usePeopleList(source: PeopleSource): {
   return {
     people: read.data?.pages.flatMap((page) => page.people).filter(stillBelongs),
     read,
-    loadMore: hasNextPage ? () => void fetchNextPage() : undefined,
+    loadMore,
   };
 }

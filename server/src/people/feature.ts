@@ -27,10 +27,13 @@ function readRoutes({ db }: Context, { catalog, canons }: Parts): Route[] {
   return [
     route(search, async ({ input, viewer }) => ({ people: await find(input.q, uidOf(viewer)) })),
     route(profile, ({ input, viewer }) => profiles.read(input.handle, uidOf(viewer))),
-    route(canon, async ({ input, viewer }) => {
+    route(canon, async ({ input, viewer, request }) => {
       const { uid, changeCounter } = await profiles.open(input.handle, uidOf(viewer));
       return {
-        entries: await showEntries(catalog, topOfCanon(await canons.of(uid, changeCounter), input.type)),
+        entries: await showEntries(
+          catalog.for(request),
+          topOfCanon(await canons.of(uid, changeCounter), input.type),
+        ),
       };
     }),
     route(order, async ({ input, viewer }) => {
