@@ -9,8 +9,9 @@ const linkedPollId = /^\/poll\/([\w-]+)\/?$/.exec(window.location.pathname)?.[1]
 
 let downloaded: typeof WholeAppModule | undefined;
 
+/** Gives undefined if the download failed. */
 async function download(): Promise<typeof downloaded> {
-  return (downloaded ??= await import('./WholeApp').catch((error) => void console.error(error)));
+  return (downloaded ??= await import('./WholeApp').catch(() => undefined));
 }
 
 if (!linkedPollId) void download();

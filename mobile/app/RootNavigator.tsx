@@ -24,6 +24,7 @@ import { peopleScreens } from './people/screens';
 import { pollScreens } from './polls/screens';
 import { rankingScreens } from './ranking/screens';
 import { settingsScreens } from './settings/screens';
+import { showdownScreens } from './showdown/screens';
 import { Tabs } from './tabs/Tabs';
 import { titleScreens } from './title/screens';
 import { watchScreens } from './watch/screens';
@@ -52,6 +53,7 @@ const RootStack = createNativeStackNavigator({
     ...peopleScreens,
     ...pollScreens,
     ...rankingScreens,
+    ...showdownScreens,
     ...titleScreens,
     ...watchScreens,
   },

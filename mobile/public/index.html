@@ -5,9 +5,21 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Reelbout</title>
     <style>
-      html, body, #root { height: 100%; }
-      body { margin: 0; overflow: hidden; background: black; color: white; color-scheme: dark; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: black;
+        color: white;
+        color-scheme: dark;
+      }
+      #root {
+        display: flex;
+      }
     </style>
   </head>
   <body>

@@ -40,7 +40,10 @@ export const pollName = ({ titles: [left, right] }: Pick<Poll, 'titles'>): strin
 export const pollQuestion = ({ question }: Poll): string => question ?? 'Which is better?';
 
 /** Undefined while the counts are withheld. Once anyone has voted, the two percentages add up to 100. */
-export function pollResult({ votesLeft, votesRight }: Poll): PollResult | undefined {
+export function pollResult({
+  votesLeft,
+  votesRight,
+}: Pick<Poll, 'votesLeft' | 'votesRight'>): PollResult | undefined {
   if (votesLeft === undefined || votesRight === undefined) return undefined;
   const total = votesLeft + votesRight;
   const percent = total && Math.round((100 * votesLeft) / total);

@@ -7,6 +7,7 @@ import { Hero } from '../../components/discover/Hero';
 import { SectionRail } from '../../components/discover/SectionRail';
 import { TabPage } from '../../components/navigation/TabPage';
 import { DebatesRail } from '../../components/polls/DebatesRail';
+import { ShowdownCard } from '../../components/showdown/ShowdownCard';
 import { IconButton, ReadPlaceholder, RetryBanner } from '../../components/ui';
 import { colors, HEADER_HEIGHT, space } from '../../constants/theme';
 import { useDiscover } from '../../hooks/discover/useDiscover';
@@ -38,10 +39,11 @@ export function DiscoverScreen(): ReactNode {
       }
       contentContainerStyle={[styles.page, hasHero && styles.underHeader]}
     >
+      {sections && <RetryBanner read={read} style={[styles.banner, hasHero && [styles.overHero, { top }]]} />}
+      {hasHero && <Hero titles={featured} />}
+      <ShowdownCard refreshing={refreshing} />
       {sections ? (
         <>
-          <RetryBanner read={read} style={[styles.banner, hasHero && [styles.overHero, { top }]]} />
-          {hasHero && <Hero titles={featured} />}
           <SectionRail section="trending" sections={sections} read={read} />
           <SectionRail section="theaters" sections={sections} read={read} />
           <SectionRail section="trailers" sections={sections} read={read} />

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useRefresh } from '../../hooks/discover/useRefresh';
+import type { ReactNode } from 'react';
+import { useRefreshWithTab } from '../../hooks/discover/useRefreshWithTab';
 import { useRead } from '../../hooks/useRead';
 import { pollsApi } from '../../services/pollsApi';
 import { Rail } from '../discover/Rail';
@@ -9,10 +9,7 @@ import { DEBATE_CARD_WIDTH, DebateCard } from './DebateCard';
 /** Discover's Open debates, which are read again whenever the tab is. */
 export function DebatesRail({ refreshing }: { refreshing: boolean }): ReactNode {
   const read = useRead(pollsApi.endpoints.debates, undefined);
-  const refresh = useEffectEvent(useRefresh(read).refresh);
-  useEffect(() => {
-    if (refreshing) refresh();
-  }, [refreshing]);
+  useRefreshWithTab(read, refreshing);
 
   const note = read.data
     ? 'No debates are open right now.'

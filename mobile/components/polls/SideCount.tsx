@@ -8,7 +8,7 @@ interface Props {
   result: PollResult;
   side: PollSide;
   name: string;
-  mine: boolean;
+  mine?: boolean;
 }
 
 export function SideCount({ result, side, name, mine }: Props): ReactNode {

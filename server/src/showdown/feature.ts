@@ -17,9 +17,11 @@ export function showdownFeature(context: Context, catalog: TitleCatalog, notifie
         serverTime: now().toISOString(),
       })),
       route(showdownEndpoints.read, ({ input, viewer }) => tournaments.read(input.id, viewer?.uid ?? null)),
-      route(showdownEndpoints.vote, async ({ input, viewer }) => {
+      route(showdownEndpoints.vote, async ({ input, viewer, response }) => {
         const showdown = await tournaments.vote(input, viewer.uid);
         liveCounts.changed(showdown.id);
+        // A member casts 15 ballots a week at most, so compressing the answer costs more than it saves.
+        response.set('Cache-Control', 'no-store, no-transform');
         return showdown;
       }),
     ],

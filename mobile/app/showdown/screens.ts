@@ -1,0 +1,5 @@
+import { ShowdownScreen } from './ShowdownScreen';
+
+export const showdownScreens = {
+  Showdown: { screen: ShowdownScreen, linking: 'showdown' },
+};
