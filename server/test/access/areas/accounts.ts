@@ -19,7 +19,7 @@ export const rules = [
   call(accounts.uploadAvatar, { ...everyone('bad_upload'), guest: 'not_signed_in' }),
   call(accounts.removeAvatar, MEMBERS),
   call(accounts.media, ANYONE, async ({ stack, owner }) => {
-    const { avatarId } = await storeAvatar(stack.server.context.db, owner.uid, Buffer.from('picture'));
+    const { avatarId } = await storeAvatar(stack.server.context, owner.uid, Buffer.from('picture'));
     return { id: avatarId };
   }),
   call(accounts.contact, ANYONE),
