@@ -50,7 +50,9 @@ function installPlayerApi(script) {
 /** Answers the player's script with a stand-in. `script` says how the first videos fare (a number is an error code); the rest play. */
 export async function standInForYouTube(page: Page, script: (number | 'blocked' | 'silent')[] = []) {
   const body = `(${installPlayerApi})(${JSON.stringify(script)})`;
-  await page.route('https://www.youtube.com/iframe_api', (route) => route.fulfill({ contentType: 'text/javascript', body }));
+  await page.route('https://www.youtube.com/iframe_api', (route) =>
+    route.fulfill({ contentType: 'text/javascript', body }),
+  );
   return {
     players: () =>
       page.evaluate(() =>
