@@ -3,6 +3,7 @@ import { SOCKET_PATH } from '@reelbout/core';
 import type { WebApp } from '@reelbout/server/platform/webApp';
 import { createProxyServer } from 'http-proxy-3';
 import pRetry from 'p-retry';
+import { RELAY_PATH } from './pushProtocol';
 
 /** Serves the app from Expo's bundler through our server, so that development has one origin, as production does. */
 export function proxyBundler(port: number): WebApp & { forwardReloads: (http: Server) => void } {
@@ -24,7 +25,7 @@ export function proxyBundler(port: number): WebApp & { forwardReloads: (http: Se
       }),
     forwardReloads(http) {
       http.on('upgrade', (request, socket, head) => {
-        if (!request.url?.startsWith(SOCKET_PATH))
+        if (![SOCKET_PATH, RELAY_PATH].some((ours) => request.url?.startsWith(ours)))
           proxy.ws(request, socket, head, {}, () => socket.destroy());
       });
     },

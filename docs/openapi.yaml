@@ -88,14 +88,7 @@ paths:
                   maxLength: 50
                   pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
                 private: { type: boolean }
-                services:
-                  maxItems: 500
-                  type: array
-                  items:
-                    type: string
-                    minLength: 1
-                    maxLength: 60
-                    pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
+                services: { $ref: '#/components/schemas/ServiceIds' }
                 country: { $ref: '#/components/schemas/Country' }
                 timeZone: { type: string, maxLength: 60 }
       responses:
@@ -1027,6 +1020,95 @@ paths:
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/NoFields' } } }
         default: { $ref: '#/components/responses/Refusal' }
+  /polls:
+    post:
+      operationId: poll.create
+      tags: [ poll ]
+      summary: Make a poll of two titles
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id: { $ref: '#/components/schemas/Uuid' }
+                leftId: { $ref: '#/components/schemas/TitleId' }
+                rightId: { $ref: '#/components/schemas/TitleId' }
+              required: [ id, leftId, rightId ]
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { $ref: '#/components/schemas/Poll' } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    get:
+      operationId: poll.mine
+      tags: [ poll ]
+      summary: My polls, newest first
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties: { polls: { type: array, items: { $ref: '#/components/schemas/Poll' } } }
+                required: [ polls ]
+        default: { $ref: '#/components/responses/Refusal' }
+  /polls/{id}:
+    get:
+      operationId: poll.read
+      tags: [ poll ]
+      summary: A poll or debate, with its counts once the member or device has voted
+      security: [ {}, { session: [] } ]
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
+        - { name: deviceId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { $ref: '#/components/schemas/Poll' } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      operationId: poll.delete
+      tags: [ poll ]
+      summary: Delete my poll and its votes
+      parameters: [ { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } } ]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/NoFields' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /polls/{id}/vote:
+    post:
+      operationId: poll.vote
+      tags: [ poll ]
+      summary: Vote once. A guest needs a device id, and cannot vote in a debate
+      security: [ {}, { session: [] } ]
+      parameters: [ { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties: { deviceId: { $ref: '#/components/schemas/Uuid' }, side: { $ref: '#/components/schemas/PollSide' } }
+              required: [ side ]
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { $ref: '#/components/schemas/Poll' } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /debates:
+    get:
+      operationId: poll.debates
+      tags: [ poll ]
+      summary: The open debates, newest first
+      security: [ {}, { session: [] } ]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties: { polls: { type: array, items: { $ref: '#/components/schemas/Poll' } } }
+                required: [ polls ]
+        default: { $ref: '#/components/responses/Refusal' }
   /showdown:
     get:
       operationId: showdown.current
@@ -1185,7 +1267,7 @@ paths:
     get:
       operationId: title.trending
       tags: [ title ]
-      summary: This week’s trending films and shows
+      summary: This week's trending films and shows
       security: [ {}, { session: [] } ]
       responses:
         '200':
@@ -1216,7 +1298,7 @@ paths:
     get:
       operationId: title.details
       tags: [ title ]
-      summary: A title with its trailers and one country’s offers
+      summary: A title with its trailers and one country's offers
       security: [ {}, { session: [] } ]
       parameters:
         - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/TitleId' } }
@@ -1274,7 +1356,7 @@ paths:
     post:
       operationId: title.lookup
       tags: [ title ]
-      summary: Many titles with their trailers and one country’s offers
+      summary: Many titles with their trailers and one country's offers
       security: [ {}, { session: [] } ]
       requestBody:
         required: true
@@ -1327,7 +1409,7 @@ paths:
     get:
       operationId: title.services
       tags: [ title ]
-      summary: A country’s streaming services, most popular first
+      summary: A country's streaming services, most popular first
       security: [ {}, { session: [] } ]
       parameters: [ { name: country, in: query, schema: { default: US, $ref: '#/components/schemas/Country' } } ]
       responses:
@@ -1377,7 +1459,7 @@ paths:
                   type: array
                   items: { type: integer, minimum: -2147483648, maximum: 2147483647 }
                 country: { default: US, $ref: '#/components/schemas/Country' }
-                services: { default: [], maxItems: 300, type: array, items: { type: string, maxLength: 40 } }
+                services: { default: [], $ref: '#/components/schemas/ServiceIds' }
                 page: { default: 1, type: integer, minimum: 1, maximum: 500 }
       responses:
         '200':
@@ -1434,7 +1516,7 @@ components:
   securitySchemes: { session: { type: http, scheme: bearer, description: The token from POST /auth/verify. } }
   responses:
     Refusal:
-      description: A 4xx or 5xx, with a message fit to show to the user. A 429 also has Retry-After.
+      description: A 4xx or 5xx, with a message fit to show to the user. A 429 has Retry-After where the wait is known.
       content: { application/json: { schema: { $ref: '#/components/schemas/ErrorBody' } } }
   schemas:
     Country: { type: string, pattern: '^[A-Z]{2}$' }
@@ -1462,11 +1544,12 @@ components:
         kind: { $ref: '#/components/schemas/NotificationKind' }
         actor: { anyOf: [ { $ref: '#/components/schemas/Person' }, { type: 'null' } ] }
         subject: { type: [ string, 'null' ] }
+        titleId: { type: [ string, 'null' ] }
         posterPath: { type: [ string, 'null' ] }
         service: { type: [ string, 'null' ] }
         read: { type: boolean }
         createdAt: { $ref: '#/components/schemas/Instant' }
-      required: [ id, kind, actor, subject, posterPath, service, read, createdAt ]
+      required: [ id, kind, actor, subject, titleId, posterPath, service, read, createdAt ]
     InboxItemId: { type: integer, exclusiveMinimum: 0 }
     Instant: { type: string, format: date-time }
     InviteCode:
@@ -1515,6 +1598,27 @@ components:
         avatarId: { anyOf: [ { $ref: '#/components/schemas/Uuid' }, { type: 'null' } ] }
         private: { type: boolean }
       required: [ uid, handle, displayName, avatarId, private ]
+    Poll:
+      type: object
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        leftId: { $ref: '#/components/schemas/TitleId' }
+        rightId: { $ref: '#/components/schemas/TitleId' }
+        titles:
+          type: array
+          prefixItems: [ { $ref: '#/components/schemas/Title' }, { $ref: '#/components/schemas/Title' } ]
+          items: false
+          minItems: 2
+          maxItems: 2
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        debate: { type: boolean }
+        open: { type: boolean }
+        question: { type: [ string, 'null' ] }
+        myVote: { anyOf: [ { $ref: '#/components/schemas/PollSide' }, { type: 'null' } ] }
+        votesLeft: { type: integer }
+        votesRight: { type: integer }
+      required: [ id, leftId, rightId, titles, createdAt, debate, open, question, myVote ]
+    PollSide: { type: string, enum: [ left, right ] }
     Profile:
       type: object
       properties:
@@ -1539,6 +1643,14 @@ components:
         name: { type: string }
         logoPath: { anyOf: [ { $ref: '#/components/schemas/ImagePath' }, { type: 'null' } ] }
       required: [ id, name, logoPath ]
+    ServiceIds:
+      maxItems: 500
+      type: array
+      items:
+        type: string
+        minLength: 1
+        maxLength: 60
+        pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
     Showdown:
       type: object
       properties:
@@ -1741,1120 +1853,3 @@ components:
         ranks: { type: array, items: { type: integer } }
       required: [ titleIds, ranks ]
     WeekId: { type: string, pattern: '^2\d{3}-W\d\d$' }
-    root:
-      type: object
-      properties:
-        account.requestCode:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: { email: { $ref: '#/components/schemas/Email' } }, required: [ email ] }
-            answer:
-              type: object
-              properties: { requestId: { $ref: '#/components/schemas/Uuid' } }
-              required: [ requestId ]
-          required: [ address, body, answer ]
-        account.verifyCode:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                requestId: { $ref: '#/components/schemas/Uuid' }
-                code: { $ref: '#/components/schemas/SignInCode' }
-              required: [ requestId, code ]
-            answer:
-              type: object
-              properties: { token: { type: string }, user: { $ref: '#/components/schemas/User' } }
-              required: [ token, user ]
-          required: [ address, body, answer ]
-        account.signOut:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        account.me:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/User' }
-          required: [ address, body, answer ]
-        account.updateMe:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                handle: { $ref: '#/components/schemas/Handle' }
-                displayName:
-                  type: string
-                  minLength: 1
-                  maxLength: 50
-                  pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
-                private: { type: boolean }
-                services:
-                  maxItems: 500
-                  type: array
-                  items:
-                    type: string
-                    minLength: 1
-                    maxLength: 60
-                    pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
-                country: { $ref: '#/components/schemas/Country' }
-                timeZone: { type: string, maxLength: 60 }
-            answer: { $ref: '#/components/schemas/User' }
-          required: [ address, body, answer ]
-        account.deleteMe:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        account.uploadAvatar:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties: { url: { type: string }, user: { $ref: '#/components/schemas/User' } }
-              required: [ url, user ]
-          required: [ address, body, answer ]
-        account.removeAvatar:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/User' }
-          required: [ address, body, answer ]
-        account.media:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body: { type: object, properties: {} }
-            answer: { description: The image's bytes }
-          required: [ address, body, answer ]
-        account.contact:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer: { type: object, properties: { email: { type: [ string, 'null' ] } }, required: [ email ] }
-          required: [ address, body, answer ]
-        discover.page:
-          type: object
-          properties:
-            address: { type: object, properties: { country: { default: US, $ref: '#/components/schemas/Country' } } }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                titles:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      id: { $ref: '#/components/schemas/TitleId' }
-                      type: { $ref: '#/components/schemas/TitleType' }
-                      name:
-                        type: string
-                        minLength: 1
-                        maxLength: 300
-                        pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
-                      year: { anyOf: [ { type: integer, minimum: 0, maximum: 9999 }, { type: 'null' } ] }
-                      posterPath: { anyOf: [ { $ref: '#/components/schemas/ImagePath' }, { type: 'null' } ] }
-                      genres:
-                        maxItems: 30
-                        type: array
-                        items: { type: integer, minimum: -2147483648, maximum: 2147483647 }
-                      popularity: { type: number }
-                      cachedAt: { $ref: '#/components/schemas/Instant' }
-                      crowdAverage: { type: number }
-                      crowdVotes: { type: integer, minimum: -2147483648, maximum: 2147483647 }
-                      overview: { type: string }
-                      backdropPath: { anyOf: [ { $ref: '#/components/schemas/ImagePath' }, { type: 'null' } ] }
-                      releaseDate: { anyOf: [ { type: string, format: date }, { type: 'null' } ] }
-                      trailers: { type: array, items: { $ref: '#/components/schemas/Trailer' } }
-                    required:
-                      - id
-                      - type
-                      - name
-                      - genres
-                      - popularity
-                      - cachedAt
-                      - overview
-                      - backdropPath
-                      - releaseDate
-                      - trailers
-                sections:
-                  type: object
-                  properties:
-                    trending: { anyOf: [ { type: array, items: { $ref: '#/components/schemas/TitleId' } }, { type: 'null' } ] }
-                    theaters: { anyOf: [ { type: array, items: { $ref: '#/components/schemas/TitleId' } }, { type: 'null' } ] }
-                    trailers: { anyOf: [ { type: array, items: { $ref: '#/components/schemas/TitleId' } }, { type: 'null' } ] }
-                  required: [ trending, theaters, trailers ]
-                stale: { type: boolean }
-              required: [ titles, sections, stale ]
-          required: [ address, body, answer ]
-        health.check:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer: { type: object, properties: { ready: { type: boolean } }, required: [ ready ] }
-          required: [ address, body, answer ]
-        history.match:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                rows: { minItems: 1, maxItems: 100, type: array, items: { $ref: '#/components/schemas/TitleClues' } }
-              required: [ rows ]
-            answer:
-              type: object
-              properties:
-                matches:
-                  type: array
-                  items:
-                    oneOf:
-                      - type: object
-                        properties: { outcome: { type: string, const: matched }, title: { $ref: '#/components/schemas/Title' } }
-                        required: [ outcome, title ]
-                      - type: object
-                        properties:
-                          outcome: { type: string, const: doubtful }
-                          candidates: { type: array, items: { $ref: '#/components/schemas/Title' } }
-                        required: [ outcome, candidates ]
-                      - type: object
-                        properties: { outcome: { type: string, enum: [ notFound, episode, retry ] } }
-                        required: [ outcome ]
-              required: [ matches ]
-          required: [ address, body, answer ]
-        list.index:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                lists:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      id: { $ref: '#/components/schemas/Uuid' }
-                      name: { type: string }
-                      kind: { type: string, enum: [ film, tv, both ] }
-                      memberCount: { type: integer }
-                      titleCount: { type: integer }
-                      covers: { type: array, items: { $ref: '#/components/schemas/Title' } }
-                    required: [ id, name, kind, memberCount, titleCount, covers ]
-              required: [ lists ]
-          required: [ address, body, answer ]
-        list.create:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                id: { $ref: '#/components/schemas/Uuid' }
-                name: { $ref: '#/components/schemas/ListName' }
-                kind: { type: string, enum: [ film, tv, both ] }
-              required: [ id, name, kind ]
-            answer:
-              type: object
-              properties:
-                id: { $ref: '#/components/schemas/Uuid' }
-                name: { type: string }
-                kind: { type: string, enum: [ film, tv, both ] }
-                ownerUid: { $ref: '#/components/schemas/Uuid' }
-                inviteCode: { type: string }
-                memberUids:
-                  type: object
-                  propertyNames: { $ref: '#/components/schemas/Uuid' }
-                  additionalProperties: { type: boolean, const: true }
-                titleIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                titles: { type: array, items: { $ref: '#/components/schemas/Title' } }
-                ownTitleIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                members:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      uid: { $ref: '#/components/schemas/Uuid' }
-                      scores: { type: array, items: { type: [ number, 'null' ] } }
-                      unseenIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                      person: { anyOf: [ { $ref: '#/components/schemas/Person' }, { type: 'null' } ] }
-                    required: [ uid, scores, unseenIds, person ]
-                version: { type: integer }
-                feedKey: { $ref: '#/components/schemas/Uuid' }
-              required:
-                - id
-                - name
-                - kind
-                - ownerUid
-                - memberUids
-                - titleIds
-                - titles
-                - ownTitleIds
-                - members
-                - version
-                - feedKey
-          required: [ address, body, answer ]
-        list.read:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                id: { $ref: '#/components/schemas/Uuid' }
-                name: { type: string }
-                kind: { type: string, enum: [ film, tv, both ] }
-                ownerUid: { $ref: '#/components/schemas/Uuid' }
-                inviteCode: { type: string }
-                memberUids:
-                  type: object
-                  propertyNames: { $ref: '#/components/schemas/Uuid' }
-                  additionalProperties: { type: boolean, const: true }
-                titleIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                titles: { type: array, items: { $ref: '#/components/schemas/Title' } }
-                ownTitleIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                members:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      uid: { $ref: '#/components/schemas/Uuid' }
-                      scores: { type: array, items: { type: [ number, 'null' ] } }
-                      unseenIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                      person: { anyOf: [ { $ref: '#/components/schemas/Person' }, { type: 'null' } ] }
-                    required: [ uid, scores, unseenIds, person ]
-                version: { type: integer }
-                feedKey: { $ref: '#/components/schemas/Uuid' }
-              required:
-                - id
-                - name
-                - kind
-                - ownerUid
-                - memberUids
-                - titleIds
-                - titles
-                - ownTitleIds
-                - members
-                - version
-                - feedKey
-          required: [ address, body, answer ]
-        list.rename:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body:
-              type: object
-              properties: { name: { $ref: '#/components/schemas/ListName' } }
-              required: [ name ]
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        list.delete:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        list.invite:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { inviteCode: { $ref: '#/components/schemas/InviteCode' } }
-              required: [ inviteCode ]
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                id: { $ref: '#/components/schemas/Uuid' }
-                name: { type: string }
-                kind: { type: string, enum: [ film, tv, both ] }
-                memberCount: { type: integer }
-                titleCount: { type: integer }
-                covers: { type: array, items: { $ref: '#/components/schemas/Title' } }
-                ownerName: { type: [ string, 'null' ] }
-                joined: { type: boolean }
-              required: [ id, name, kind, memberCount, titleCount, covers, ownerName, joined ]
-          required: [ address, body, answer ]
-        list.renewInvite:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body: { type: object, properties: {} }
-            answer: { type: object, properties: { inviteCode: { type: string } }, required: [ inviteCode ] }
-          required: [ address, body, answer ]
-        list.join:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body:
-              type: object
-              properties: { inviteCode: { $ref: '#/components/schemas/InviteCode' } }
-              required: [ inviteCode ]
-            answer:
-              type: object
-              properties:
-                id: { $ref: '#/components/schemas/Uuid' }
-                name: { type: string }
-                kind: { type: string, enum: [ film, tv, both ] }
-                ownerUid: { $ref: '#/components/schemas/Uuid' }
-                inviteCode: { type: string }
-                memberUids:
-                  type: object
-                  propertyNames: { $ref: '#/components/schemas/Uuid' }
-                  additionalProperties: { type: boolean, const: true }
-                titleIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                titles: { type: array, items: { $ref: '#/components/schemas/Title' } }
-                ownTitleIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                members:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      uid: { $ref: '#/components/schemas/Uuid' }
-                      scores: { type: array, items: { type: [ number, 'null' ] } }
-                      unseenIds: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                      person: { anyOf: [ { $ref: '#/components/schemas/Person' }, { type: 'null' } ] }
-                    required: [ uid, scores, unseenIds, person ]
-                version: { type: integer }
-                feedKey: { $ref: '#/components/schemas/Uuid' }
-              required:
-                - id
-                - name
-                - kind
-                - ownerUid
-                - memberUids
-                - titleIds
-                - titles
-                - ownTitleIds
-                - members
-                - version
-                - feedKey
-          required: [ address, body, answer ]
-        list.leave:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        list.removeMember:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { id: { $ref: '#/components/schemas/Uuid' }, uid: { $ref: '#/components/schemas/Uuid' } }
-              required: [ id, uid ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        list.addTitles:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body:
-              type: object
-              properties: { titleIds: { maxItems: 300, type: array, items: { $ref: '#/components/schemas/TitleId' } } }
-              required: [ titleIds ]
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        list.removeTitle:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { id: { $ref: '#/components/schemas/Uuid' }, titleId: { $ref: '#/components/schemas/TitleId' } }
-              required: [ id, titleId ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        list.markSeen:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { id: { $ref: '#/components/schemas/Uuid' }, titleId: { $ref: '#/components/schemas/TitleId' } }
-              required: [ id, titleId ]
-            body: { type: object, properties: { seen: { type: boolean } }, required: [ seen ] }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        list.myVotes:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                votes:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      voteId: { $ref: '#/components/schemas/Uuid' }
-                      leftId: { $ref: '#/components/schemas/TitleId' }
-                      rightId: { $ref: '#/components/schemas/TitleId' }
-                      result: { type: string, enum: [ left, right, draw ] }
-                    required: [ voteId, leftId, rightId, result ]
-              required: [ votes ]
-          required: [ address, body, answer ]
-        list.vote:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/Uuid' } }, required: [ id ] }
-            body:
-              type: object
-              properties:
-                voteId: { $ref: '#/components/schemas/Uuid' }
-                leftId: { $ref: '#/components/schemas/TitleId' }
-                rightId: { $ref: '#/components/schemas/TitleId' }
-                result: { type: string, enum: [ left, right, draw ] }
-              required: [ voteId, leftId, rightId, result ]
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        list.undoVote:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { id: { $ref: '#/components/schemas/Uuid' }, voteId: { $ref: '#/components/schemas/Uuid' } }
-              required: [ id, voteId ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        notification.inbox:
-          type: object
-          properties:
-            address: { type: object, properties: { cursor: { type: number } } }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                items: { type: array, items: { $ref: '#/components/schemas/InboxItem' } }
-                cursor: { anyOf: [ { $ref: '#/components/schemas/InboxItemId' }, { type: 'null' } ] }
-              required: [ items, cursor ]
-          required: [ address, body, answer ]
-        notification.unread:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties: { ids: { type: array, items: { $ref: '#/components/schemas/InboxItemId' } } }
-              required: [ ids ]
-          required: [ address, body, answer ]
-        notification.markRead:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: { id: { $ref: '#/components/schemas/InboxItemId' } }, required: [ id ] }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        notification.markAllRead:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties: { throughId: { $ref: '#/components/schemas/InboxItemId' } }
-              required: [ throughId ]
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        notification.toggles:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              propertyNames: { $ref: '#/components/schemas/NotificationKind' }
-              additionalProperties: { type: boolean }
-              required: [ follower, request, showdown, tonight ]
-          required: [ address, body, answer ]
-        notification.setToggle:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { kind: { $ref: '#/components/schemas/NotificationKind' } }
-              required: [ kind ]
-            body: { type: object, properties: { enabled: { type: boolean } }, required: [ enabled ] }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        notification.registerPush:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                token: { type: string, minLength: 1, maxLength: 2000, pattern: '^[ -~]*$' }
-                platform: { type: string, enum: [ ios, android, web ] }
-              required: [ token, platform ]
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        people.search:
-          type: object
-          properties:
-            address:
-              type: object
-              properties:
-                q:
-                  type: string
-                  minLength: 1
-                  maxLength: 100
-                  pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
-              required: [ q ]
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                people:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      uid: { $ref: '#/components/schemas/Uuid' }
-                      handle: { type: string }
-                      displayName: { type: string }
-                      avatarId: { anyOf: [ { $ref: '#/components/schemas/Uuid' }, { type: 'null' } ] }
-                      private: { type: boolean }
-                      follow: { anyOf: [ { $ref: '#/components/schemas/FollowState' }, { type: 'null' } ] }
-                    required: [ uid, handle, displayName, avatarId, private, follow ]
-              required: [ people ]
-          required: [ address, body, answer ]
-        people.profile:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { handle: { $ref: '#/components/schemas/Handle' } }
-              required: [ handle ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/Profile' }
-          required: [ address, body, answer ]
-        people.canon:
-          type: object
-          properties:
-            address:
-              type: object
-              properties:
-                handle: { $ref: '#/components/schemas/Handle' }
-                type: { default: all, type: string, enum: [ film, tv, all ] }
-              required: [ handle ]
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties: { entries: { type: array, items: { $ref: '#/components/schemas/ShownEntry' } } }
-              required: [ entries ]
-          required: [ address, body, answer ]
-        people.order:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { handle: { $ref: '#/components/schemas/Handle' } }
-              required: [ handle ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/VotedOrder' }
-          required: [ address, body, answer ]
-        people.followers:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { handle: { $ref: '#/components/schemas/Handle' }, cursor: { type: integer, minimum: 0 } }
-              required: [ handle ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/PeoplePage' }
-          required: [ address, body, answer ]
-        people.following:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { handle: { $ref: '#/components/schemas/Handle' }, cursor: { type: integer, minimum: 0 } }
-              required: [ handle ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/PeoplePage' }
-          required: [ address, body, answer ]
-        people.follow:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties: { followeeUid: { $ref: '#/components/schemas/Uuid' } }
-              required: [ followeeUid ]
-            answer:
-              type: object
-              properties: { state: { $ref: '#/components/schemas/FollowState' } }
-              required: [ state ]
-          required: [ address, body, answer ]
-        people.unfollow:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { followeeUid: { $ref: '#/components/schemas/Uuid' } }
-              required: [ followeeUid ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        people.requests:
-          type: object
-          properties:
-            address: { type: object, properties: { cursor: { type: integer, minimum: 0 } } }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/PeoplePage' }
-          required: [ address, body, answer ]
-        people.approve:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { followerUid: { $ref: '#/components/schemas/Uuid' } }
-              required: [ followerUid ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        people.removeFollower:
-          type: object
-          properties:
-            address:
-              type: object
-              properties: { followerUid: { $ref: '#/components/schemas/Uuid' } }
-              required: [ followerUid ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        people.blocked:
-          type: object
-          properties:
-            address: { type: object, properties: { cursor: { type: integer, minimum: 0 } } }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/PeoplePage' }
-          required: [ address, body, answer ]
-        people.block:
-          type: object
-          properties:
-            address: { type: object, properties: { uid: { $ref: '#/components/schemas/Uuid' } }, required: [ uid ] }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        people.unblock:
-          type: object
-          properties:
-            address: { type: object, properties: { uid: { $ref: '#/components/schemas/Uuid' } }, required: [ uid ] }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        people.report:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                reason: { type: string, enum: [ offensive, harassment, impersonation, spam, other ] }
-                note: { type: string }
-                uid: { $ref: '#/components/schemas/Uuid' }
-              required: [ reason, uid ]
-            answer: { $ref: '#/components/schemas/NoFields' }
-          required: [ address, body, answer ]
-        showdown.current:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                showdown: { anyOf: [ { $ref: '#/components/schemas/Showdown' }, { type: 'null' } ] }
-                serverTime: { $ref: '#/components/schemas/Instant' }
-              required: [ showdown, serverTime ]
-          required: [ address, body, answer ]
-        showdown.read:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/WeekId' } }, required: [ id ] }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/Showdown' }
-          required: [ address, body, answer ]
-        showdown.vote:
-          type: object
-          properties:
-            address: { type: object, properties: { id: { $ref: '#/components/schemas/WeekId' } }, required: [ id ] }
-            body:
-              type: object
-              properties:
-                round: { type: integer, minimum: 1, maximum: 4 }
-                match: { type: integer, minimum: 0, exclusiveMaximum: 8 }
-                side: { type: string, enum: [ left, right ] }
-                titleId: { $ref: '#/components/schemas/TitleId' }
-              required: [ round, match, side ]
-            answer: { $ref: '#/components/schemas/Showdown' }
-          required: [ address, body, answer ]
-        sync.push:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                votes: { description: 'Votes, shaped as GET /sync gives them', maxItems: 200, type: array, items: {} }
-                retractions:
-                  description: Votes that were taken back, shaped as GET /sync gives them
-                  maxItems: 200
-                  type: array
-                  items: {}
-                statuses: { description: 'Statuses, shaped as GET /sync gives them', maxItems: 200, type: array, items: {} }
-            answer:
-              type: object
-              properties:
-                results:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      id: { type: [ string, 'null' ] }
-                      outcome: { type: string, enum: [ applied, duplicate, rejected ] }
-                      message: { type: string }
-                    required: [ id, outcome ]
-                retractionResults:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      id: { type: [ string, 'null' ] }
-                      outcome: { type: string, enum: [ applied, duplicate, rejected ] }
-                      message: { type: string }
-                    required: [ id, outcome ]
-                statusResults:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      id: { type: [ string, 'null' ] }
-                      outcome: { type: string, enum: [ applied, duplicate, rejected ] }
-                      message: { type: string }
-                    required: [ id, outcome ]
-                previousCursor: { type: integer, minimum: 0 }
-                cursor: { type: integer, minimum: 0 }
-                serverTime: { $ref: '#/components/schemas/Instant' }
-              required: [ results, retractionResults, statusResults, previousCursor, cursor, serverTime ]
-          required: [ address, body, answer ]
-        sync.pull:
-          type: object
-          properties:
-            address: { type: object, properties: { cursor: { default: 0, type: integer, minimum: 0 } } }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                votes: { type: array, items: { $ref: '#/components/schemas/Vote' } }
-                retractions: { type: array, items: { $ref: '#/components/schemas/Vote' } }
-                statuses: { type: array, items: { $ref: '#/components/schemas/StatusEdit' } }
-                cursor: { type: integer, minimum: 0 }
-                more: { type: boolean }
-                serverTime: { $ref: '#/components/schemas/Instant' }
-              required: [ votes, retractions, statuses, cursor, more, serverTime ]
-          required: [ address, body, answer ]
-        title.search:
-          type: object
-          properties:
-            address:
-              type: object
-              properties:
-                q:
-                  type: string
-                  minLength: 1
-                  maxLength: 100
-                  pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
-              required: [ q ]
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/TitleList' }
-          required: [ address, body, answer ]
-        title.trending:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer: { $ref: '#/components/schemas/TitleList' }
-          required: [ address, body, answer ]
-        title.wellKnown:
-          type: object
-          properties:
-            address: { type: object, properties: { page: { default: 1, type: integer, minimum: 1, maximum: 500 } } }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                titles: { type: array, items: { $ref: '#/components/schemas/TitleCard' } }
-                stale: { type: boolean }
-                more: { type: boolean }
-              required: [ titles, stale, more ]
-          required: [ address, body, answer ]
-        title.details:
-          type: object
-          properties:
-            address:
-              type: object
-              properties:
-                id: { $ref: '#/components/schemas/TitleId' }
-                country: { default: US, $ref: '#/components/schemas/Country' }
-              required: [ id ]
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                id: { $ref: '#/components/schemas/TitleId' }
-                type: { $ref: '#/components/schemas/TitleType' }
-                name:
-                  type: string
-                  minLength: 1
-                  maxLength: 300
-                  pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
-                year: { anyOf: [ { type: integer, minimum: 0, maximum: 9999 }, { type: 'null' } ] }
-                posterPath: { anyOf: [ { $ref: '#/components/schemas/ImagePath' }, { type: 'null' } ] }
-                genres:
-                  maxItems: 30
-                  type: array
-                  items: { type: integer, minimum: -2147483648, maximum: 2147483647 }
-                popularity: { type: number }
-                cachedAt: { $ref: '#/components/schemas/Instant' }
-                crowdAverage: { type: number }
-                crowdVotes: { type: integer, minimum: -2147483648, maximum: 2147483647 }
-                overview: { type: string }
-                backdropPath: { anyOf: [ { $ref: '#/components/schemas/ImagePath' }, { type: 'null' } ] }
-                releaseDate: { anyOf: [ { type: string, format: date }, { type: 'null' } ] }
-                runtime: { type: [ integer, 'null' ] }
-                seasons: { type: [ integer, 'null' ] }
-                trailers: { type: array, items: { $ref: '#/components/schemas/Trailer' } }
-                offers: { anyOf: [ { $ref: '#/components/schemas/Offers' }, { type: 'null' } ] }
-                stale: { type: boolean }
-              required:
-                - id
-                - type
-                - name
-                - genres
-                - popularity
-                - cachedAt
-                - overview
-                - backdropPath
-                - releaseDate
-                - runtime
-                - seasons
-                - trailers
-                - offers
-                - stale
-          required: [ address, body, answer ]
-        title.lookup:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                ids: { maxItems: 300, type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                country: { default: US, $ref: '#/components/schemas/Country' }
-              required: [ ids ]
-            answer:
-              type: object
-              properties:
-                titles: { type: array, items: { $ref: '#/components/schemas/TitleDetails' } }
-                missing: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                gone: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                stale: { type: boolean }
-              required: [ titles, missing, gone, stale ]
-          required: [ address, body, answer ]
-        title.countries:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                countries:
-                  type: array
-                  items:
-                    type: object
-                    properties: { code: { $ref: '#/components/schemas/Country' }, name: { type: string } }
-                    required: [ code, name ]
-                stale: { type: boolean }
-              required: [ countries, stale ]
-          required: [ address, body, answer ]
-        title.services:
-          type: object
-          properties:
-            address: { type: object, properties: { country: { default: US, $ref: '#/components/schemas/Country' } } }
-            body: { type: object, properties: {} }
-            answer:
-              type: object
-              properties:
-                services: { type: array, items: { $ref: '#/components/schemas/Provider' } }
-                stale: { type: boolean }
-              required: [ services, stale ]
-          required: [ address, body, answer ]
-        title.image:
-          type: object
-          properties:
-            address:
-              type: object
-              properties:
-                size: { type: string, enum: [ w92, w154, w185, w342, w500, w780, w1280 ] }
-                file: { type: string }
-              required: [ size, file ]
-            body: { type: object, properties: {} }
-            answer: { description: The image’s bytes }
-          required: [ address, body, answer ]
-        watch.candidates:
-          type: object
-          properties:
-            address: { type: object, properties: {} }
-            body:
-              type: object
-              properties:
-                seeds: { default: [], maxItems: 12, type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                genres:
-                  default: []
-                  maxItems: 3
-                  type: array
-                  items: { type: integer, minimum: -2147483648, maximum: 2147483647 }
-                country: { default: US, $ref: '#/components/schemas/Country' }
-                services: { default: [], maxItems: 300, type: array, items: { type: string, maxLength: 40 } }
-                page: { default: 1, type: integer, minimum: 1, maximum: 500 }
-            answer:
-              type: object
-              properties:
-                candidates:
-                  type: array
-                  items:
-                    type: object
-                    properties:
-                      id: { $ref: '#/components/schemas/TitleId' }
-                      type: { $ref: '#/components/schemas/TitleType' }
-                      name:
-                        type: string
-                        minLength: 1
-                        maxLength: 300
-                        pattern: ^[^\u0000-\u001f\u007f\ud800-\udfff]*$
-                      year: { anyOf: [ { type: integer, minimum: 0, maximum: 9999 }, { type: 'null' } ] }
-                      posterPath: { anyOf: [ { $ref: '#/components/schemas/ImagePath' }, { type: 'null' } ] }
-                      genres:
-                        maxItems: 30
-                        type: array
-                        items: { type: integer, minimum: -2147483648, maximum: 2147483647 }
-                      popularity: { type: number }
-                      cachedAt: { $ref: '#/components/schemas/Instant' }
-                      crowdAverage: { type: number }
-                      crowdVotes: { type: integer, minimum: -2147483648, maximum: 2147483647 }
-                      overview: { type: string }
-                      backdropPath: { anyOf: [ { $ref: '#/components/schemas/ImagePath' }, { type: 'null' } ] }
-                      releaseDate: { anyOf: [ { type: string, format: date }, { type: 'null' } ] }
-                      similarTo: { type: array, items: { $ref: '#/components/schemas/TitleId' } }
-                      onServices: { type: boolean }
-                    required:
-                      - id
-                      - type
-                      - name
-                      - genres
-                      - popularity
-                      - cachedAt
-                      - overview
-                      - backdropPath
-                      - releaseDate
-                      - similarTo
-                      - onServices
-                more: { type: boolean }
-                stale: { type: boolean }
-              required: [ candidates, more, stale ]
-          required: [ address, body, answer ]
-        refusal: { $ref: '#/components/schemas/ErrorBody' }
-      required:
-        - account.requestCode
-        - account.verifyCode
-        - account.signOut
-        - account.me
-        - account.updateMe
-        - account.deleteMe
-        - account.uploadAvatar
-        - account.removeAvatar
-        - account.media
-        - account.contact
-        - discover.page
-        - health.check
-        - history.match
-        - list.index
-        - list.create
-        - list.read
-        - list.rename
-        - list.delete
-        - list.invite
-        - list.renewInvite
-        - list.join
-        - list.leave
-        - list.removeMember
-        - list.addTitles
-        - list.removeTitle
-        - list.markSeen
-        - list.myVotes
-        - list.vote
-        - list.undoVote
-        - notification.inbox
-        - notification.unread
-        - notification.markRead
-        - notification.markAllRead
-        - notification.toggles
-        - notification.setToggle
-        - notification.registerPush
-        - people.search
-        - people.profile
-        - people.canon
-        - people.order
-        - people.followers
-        - people.following
-        - people.follow
-        - people.unfollow
-        - people.requests
-        - people.approve
-        - people.removeFollower
-        - people.blocked
-        - people.block
-        - people.unblock
-        - people.report
-        - showdown.current
-        - showdown.read
-        - showdown.vote
-        - sync.push
-        - sync.pull
-        - title.search
-        - title.trending
-        - title.wellKnown
-        - title.details
-        - title.lookup
-        - title.countries
-        - title.services
-        - title.image
-        - watch.candidates
-        - refusal

@@ -90,7 +90,8 @@ export function openApiYaml(): string {
     methods[method.toLowerCase()] = describe(operation, fieldsOf(root)[operation.operationId]);
   }
 
-  const refusal = 'A 4xx or 5xx, with a message fit to show to the user. A 429 also has Retry-After.';
+  const refusal =
+    'A 4xx or 5xx, with a message fit to show to the user. A 429 has Retry-After where the wait is known.';
   const document = new Document(
     {
       openapi: '3.1.0',

@@ -106,6 +106,7 @@ CREATE TABLE "notifications" (
 	"dedupe_key" text NOT NULL,
 	"actor_uid" uuid,
 	"subject" text,
+	"title_id" text,
 	"poster_path" text,
 	"service" text,
 	"read" boolean DEFAULT false NOT NULL,
@@ -164,6 +165,13 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea",
+	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
 CREATE TABLE "poll_counts" (

@@ -124,7 +124,7 @@ describe('the app-link files', () => {
     expect((await apple.json()).applinks.details).toEqual([
       {
         appIDs: ['ABCDE12345.app.reelbout'],
-        components: [{ '/': '/poll/*' }, { '/': '/join/*' }, { '/': '/u/*' }],
+        components: [{ '/': '/poll/*' }, { '/': '/join/*' }, { '/': '/u/*' }, { '/': '/showdown' }],
       },
     ]);
     expect(await (await file('assetlinks.json')).json()).toMatchObject([

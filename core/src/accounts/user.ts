@@ -30,12 +30,14 @@ export const profileFormSchema = z.object({
 });
 export type ProfileForm = z.infer<typeof profileFormSchema>;
 
+export const serviceIdsSchema = z
+  .array(textLine(60))
+  .max(MAX_SERVICES, `Choose at most ${MAX_SERVICES} services.`)
+  .overwrite((ids) => [...new Set(ids)]);
+
 export const userChangesSchema = profileFormSchema
   .extend({
-    services: z
-      .array(textLine(60))
-      .max(MAX_SERVICES, `Choose at most ${MAX_SERVICES} services.`)
-      .overwrite((ids) => [...new Set(ids)]),
+    services: serviceIdsSchema,
     country: countrySchema,
     timeZone: z.string().max(60).refine(isTimeZone, 'Use the name of a time zone, such as Europe/Paris.'),
   })

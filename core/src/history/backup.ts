@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { serviceIdsSchema } from '../accounts/user';
 import { VOTE_RESULTS, voteSchema, type Vote } from '../ranking/vote';
 import { countrySchema, summaryOf, titleSchema, titleStatusSchema } from '../titles/title';
 import { HistoryError, MAX_HISTORY_BYTES } from './limits';
@@ -9,7 +10,7 @@ const VERSION = 1;
 const backupSchema = z.object({
   marks: z.array(z.object({ title: titleSchema, status: titleStatusSchema })),
   votes: z.array(voteSchema),
-  preferences: z.object({ country: countrySchema.nullable(), services: z.array(z.string()) }),
+  preferences: z.object({ country: countrySchema.nullable(), services: serviceIdsSchema }),
 });
 export type Backup = z.infer<typeof backupSchema>;
 

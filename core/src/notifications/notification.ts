@@ -16,6 +16,7 @@ export const inboxItemSchema = z.object({
   actor: personSchema.nullable(),
   /** The tournament's theme, or the name of the pick. */
   subject: z.string().nullable(),
+  titleId: z.string().nullable(),
   posterPath: z.string().nullable(),
   /** The member's service that streams the pick. */
   service: z.string().nullable(),
@@ -24,13 +25,13 @@ export const inboxItemSchema = z.object({
 });
 export type InboxItem = z.infer<typeof inboxItemSchema>;
 
-interface News extends Partial<Pick<InboxItem, 'subject' | 'service'>> {
+interface News extends Partial<Pick<InboxItem, 'subject' | 'titleId' | 'service'>> {
   kind: NotificationKind;
   actor?: Pick<Person, 'handle' | 'displayName'> | null;
 }
 
 /** What the inbox and a push both say, and the app's link to the subject. */
-export function describeNews({ kind, actor, subject, service }: News): {
+export function describeNews({ kind, actor, subject, titleId, service }: News): {
   title: string;
   body: string;
   path: string;
@@ -51,7 +52,7 @@ export function describeNews({ kind, actor, subject, service }: News): {
       return {
         title: "Tonight's pick",
         body: `${subject}, ${service ? `on ${service}` : 'from your watchlist'}`,
-        path: '/tonight',
+        path: `/title/${titleId}`,
       };
   }
 }

@@ -48,7 +48,7 @@ export const titleEndpoints = {
   trending: defineEndpoint({
     method: 'GET',
     path: '/titles/trending',
-    summary: 'This week’s trending films and shows',
+    summary: "This week's trending films and shows",
     access: 'anyone',
     input: noFields,
     answer: titleListSchema,
@@ -64,7 +64,7 @@ export const titleEndpoints = {
   details: defineEndpoint({
     method: 'GET',
     path: '/titles/:id',
-    summary: 'A title with its trailers and one country’s offers',
+    summary: "A title with its trailers and one country's offers",
     access: 'anyone',
     input: z.object({ id: titleIdSchema, country: countrySchema.default('US') }),
     answer: titleDetailsSchema.extend({ stale }),
@@ -72,7 +72,7 @@ export const titleEndpoints = {
   lookup: defineEndpoint({
     method: 'POST',
     path: '/titles/lookup',
-    summary: 'Many titles with their trailers and one country’s offers',
+    summary: "Many titles with their trailers and one country's offers",
     access: 'anyone',
     input: z.object({
       ids: z
@@ -93,7 +93,7 @@ export const titleEndpoints = {
   services: defineEndpoint({
     method: 'GET',
     path: '/services',
-    summary: 'A country’s streaming services, most popular first',
+    summary: "A country's streaming services, most popular first",
     access: 'anyone',
     input: z.object({ country: countrySchema.default('US') }),
     answer: z.object({ services: z.array(providerSchema), stale }),
@@ -107,9 +107,9 @@ export const titleEndpoints = {
       size: z.enum(IMAGE_SIZES),
       file: z
         .string()
-        .refine((file) => imagePathSchema.safeParse(`/${file}`).success, 'That is not an image’s name.'),
+        .refine((file) => imagePathSchema.safeParse(`/${file}`).success, "That is not an image's name."),
     }),
-    answer: z.unknown().describe('The image’s bytes'),
+    answer: z.unknown().describe("The image's bytes"),
   }),
 };
 

@@ -21,7 +21,7 @@ export const GENRES: Readonly<Record<number, { label: string; plural: string } |
   10751: { label: 'Family', plural: 'family stories' },
   10752: { label: 'War', plural: 'war stories' },
   10759: { label: 'Action & Adventure', plural: 'action and adventure shows' },
-  10762: { label: 'Kids', plural: 'kids’ shows' },
+  10762: { label: 'Kids', plural: "kids' shows" },
   10763: { label: 'News', plural: 'news shows' },
   10764: { label: 'Reality', plural: 'reality shows' },
   10765: { label: 'Sci-Fi & Fantasy', plural: 'sci-fi and fantasy shows' },

@@ -1,11 +1,11 @@
 import * as z from 'zod';
+import { serviceIdsSchema } from '../accounts/user';
 import { defineEndpoint } from '../api/endpoint';
 import { countrySchema, titleCardSchema, titleIdSchema } from '../titles/title';
 
 export const MAX_SEEDS = 12;
 export const MAX_ASKED_GENRES = 3;
 export const MAX_CANDIDATE_PAGE = 500;
-const MAX_ASKED_SERVICES = 300;
 
 const candidateSchema = titleCardSchema.extend({
   /** The seeds for which TMDB recommends it. */
@@ -27,7 +27,7 @@ const candidateQuerySchema = z.object({
   seeds: z.array(titleIdSchema).max(MAX_SEEDS).default([]),
   genres: z.array(z.int32()).max(MAX_ASKED_GENRES).default([]),
   country: countrySchema.default('US'),
-  services: z.array(z.string().max(40)).max(MAX_ASKED_SERVICES).default([]),
+  services: serviceIdsSchema.default([]),
   page: z.int().min(1).max(MAX_CANDIDATE_PAGE).default(1),
 });
 export type CandidateQuery = z.infer<typeof candidateQuerySchema>;

@@ -7,13 +7,12 @@ import {
   type TitleClues,
 } from '@reelbout/core';
 import type { TitleCatalog } from '../titles/catalog';
+import { ANY_COUNTRY } from '../titles/detailsCache';
 import { nullIfUnavailable, TitlesUnavailable } from '../titles/errors';
 import { within } from '../titles/waiting';
 
 /** Rows that take longer are asked for again. Their searches go on, and are cached by then. */
 const BUDGET_MS = 5_000;
-/** Only the summary is used, which is the same everywhere. */
-const ANY_COUNTRY = 'US';
 
 async function fetchTitle(catalog: TitleCatalog, titleId: string): Promise<Title[]> {
   const { titles, missing } = await catalog.lookup([titleId], ANY_COUNTRY, { budgetMs: BUDGET_MS });

@@ -3,7 +3,7 @@ import type { Settings } from '../platform/settings';
 
 // As in mobile/app.config.ts.
 const APP_ID = 'app.reelbout';
-const LINK_PATHS = ['/poll/*', '/join/*', '/u/*'];
+const LINK_PATHS = ['/poll/*', '/join/*', '/u/*', '/showdown'];
 
 /** The files by which iOS and Android let our links open the app. Each is served once its setting is given. */
 export function appLinkFiles({ APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Settings): Router {

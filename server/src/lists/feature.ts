@@ -4,13 +4,14 @@ import type { Context, Feature, Viewer } from '../platform/context';
 import { ApiError } from '../platform/errors';
 import { route } from '../platform/route';
 import type { TitleCatalog } from '../titles/catalog';
+import { requireSummaries } from '../titles/summaries';
 import { editList, type Change, type Edit, type Seat } from './change';
 import { joinList, leaveList, removeMember } from './members';
 import { createList, deleteList, newInviteCode, renameList, renewInvite } from './owner';
 import { findInvite, readIndex, readList, readMyVotes, requireMembership } from './queries';
 import { deadInvite } from './refusals';
 import { lists } from './tables';
-import { addTitles, findTitles, removeTitle } from './titles';
+import { addTitles, removeTitle } from './titles';
 import { createTurns } from './turns';
 import { castVote, markSeen, undoVote } from './votes';
 
@@ -64,10 +65,10 @@ export function listsFeature(context: Context, catalog: TitleCatalog): Feature {
       }),
       route(listEndpoints.leave, editing(leaveList, ['not_found', 'forbidden'])),
       route(listEndpoints.removeMember, editing(removeMember)),
-      route(listEndpoints.addTitles, async ({ input, viewer }) => {
+      route(listEndpoints.addTitles, async ({ input, viewer, request }) => {
         // TMDB is asked only for a member, and before the list is locked.
         await requireMembership(db, eq(lists.id, input.id), viewer.uid);
-        const titles = await findTitles(catalog, input.titleIds);
+        const titles = await requireSummaries(catalog.for(request), input.titleIds);
         await change(input.id, viewer.uid, (seat) => addTitles(seat, titles));
         return {};
       }),

@@ -68,7 +68,7 @@ export async function leaveList({ tx, list, uid }: Seat): Promise<Change> {
     await tx.delete(lists).where(eq(lists.id, list.id));
     return {};
   }
-  // An eviction could be lost or overtaken between servers. A key that they never learn cannot.
+  // An order to stop their watch could be lost or overtaken between servers. A key that they never learn cannot.
   return { fields: { feedKey: randomUUID(), ownerUid: list.ownerUid === uid ? heir.uid : list.ownerUid } };
 }
 

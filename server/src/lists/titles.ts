@@ -1,28 +1,9 @@
-import { countOf, fitsKind, MAX_LIST_TITLES, summaryOf, type Title } from '@reelbout/core';
+import { countOf, fitsKind, MAX_LIST_TITLES, type Title } from '@reelbout/core';
 import { and, eq, inArray, or } from 'drizzle-orm';
-import { ApiError, forbidden, notFound } from '../platform/errors';
-import type { TitleCatalog } from '../titles/catalog';
-import { TitlesUnavailable } from '../titles/errors';
+import { ApiError, forbidden } from '../platform/errors';
 import type { Change, Seat } from './change';
 import { readTitleIds, refit } from './scores';
 import { listMembers, listTitles, listVotes } from './tables';
-
-/** A summary is the same in every country. */
-const ANY_COUNTRY = 'US';
-
-/** Asks TMDB only about the titles that the catalog lacks. */
-export async function findTitles(catalog: TitleCatalog, titleIds: string[]): Promise<Title[]> {
-  const ids = [...new Set(titleIds)];
-  const found = new Map((await catalog.summaries(ids)).map((title) => [title.id, title]));
-  const { titles, missing } = await catalog.lookup(
-    ids.filter((id) => !found.has(id)),
-    ANY_COUNTRY,
-  );
-  if (missing.length > 0) throw new TitlesUnavailable();
-  for (const title of titles) found.set(title.id, summaryOf(title));
-  if (found.size < ids.length) throw notFound('The film database has no such title.');
-  return ids.map((id) => found.get(id)!);
-}
 
 /** Votes on a title count only while it is in the list, so its coming or going moves its voters' scores. */
 async function refitVotersOn(seat: Seat, titleIds: string[]): Promise<Change> {

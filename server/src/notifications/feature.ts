@@ -1,6 +1,6 @@
 import { EVERY_INBOX, inboxChannel, notificationEndpoints as endpoints } from '@reelbout/core';
 import type { Context, Feature } from '../platform/context';
-import { forbidden, notSignedIn } from '../platform/errors';
+import { ownFeed } from '../platform/live';
 import { route } from '../platform/route';
 import { tellEveryoneJob } from './everyone';
 import { createInboxes } from './inbox';
@@ -45,16 +45,7 @@ export function notificationsFeature(
         return {};
       }),
     ],
-    feeds: [
-      {
-        channel: inboxChannel,
-        admit(key, viewer) {
-          if (!viewer) throw notSignedIn();
-          if (key !== viewer.uid && key !== EVERY_INBOX)
-            throw forbidden('You can watch only your own inbox.');
-        },
-      },
-    ],
+    feeds: [ownFeed(inboxChannel, EVERY_INBOX)],
     jobs: [
       queuedJob('announce_inbox', async ({ uid, freshId }) => {
         announce(uid);

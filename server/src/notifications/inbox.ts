@@ -22,6 +22,7 @@ export const isListed = and(not(withdrawn), or(isNull(actorUid), isShownTo(uid))
 export const newsColumns = {
   kind,
   subject,
+  titleId: notifications.titleId,
   service,
   actor: sql<InboxItem['actor']>`case when ${actorUid} is not null then ${personFor(uid)} end`,
 };

@@ -60,7 +60,7 @@ export function nightlyJobs(
     const pick = await pickTonight(member, evening);
     if (!pick) return [];
     const [{ uid }, { date }] = [member, evening];
-    const { name: subject, posterPath } = pick.title;
+    const { id: titleId, name: subject, posterPath } = pick.title;
     const earlier = db.delete(notifications).where(and(isPickFor(uid), lt(notifications.dedupeKey, date)));
     const made = await db
       .with(db.$with('earlier').as(earlier))
@@ -70,6 +70,7 @@ export function nightlyJobs(
         kind: 'tonight',
         dedupeKey: date,
         subject,
+        titleId,
         posterPath,
         service: pick.providers[0]?.name,
         createdAt: now(),

@@ -17,6 +17,7 @@ export const notifications = pgTable(
     dedupeKey: text().notNull(),
     actorUid: uuid().references(() => users.uid, { onDelete: 'cascade' }),
     subject: text(),
+    titleId: text(),
     posterPath: text(),
     service: text(),
     read: boolean().notNull().default(false),

@@ -3,9 +3,9 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { StartupError } from '../platform/errors';
 import { saveDebates, type DebateSeed } from '../polls/debates';
-import { ANY_COUNTRY } from '../showdown/advance';
 import { saveShowdown, type SaveOutcome, type ShowdownSeed } from '../showdown/save';
 import type { TitleCatalog } from '../titles/catalog';
+import { ANY_COUNTRY } from '../titles/detailsCache';
 import { readDebates, readShowdowns, type TitleEntry } from './entries';
 import { openSeedDocument } from './seedDocument';
 

@@ -1,7 +1,7 @@
 import { peopleChannel, peopleEndpoints, topOfCanon, votedOrderOf } from '@reelbout/core';
 import type { Context, Feature, Viewer } from '../platform/context';
-import { forbidden, notSignedIn } from '../platform/errors';
 import { createLimit } from '../platform/limits';
+import { ownFeed } from '../platform/live';
 import { route, type Route } from '../platform/route';
 import type { TitleCatalog } from '../titles/catalog';
 import type { MemberCanons } from './canons';
@@ -88,15 +88,7 @@ function writeRoutes(context: Context, { ties }: Parts): Route[] {
 export function peopleFeature(context: Context, parts: Parts): Feature {
   return {
     routes: [...readRoutes(context, parts), ...writeRoutes(context, parts)],
-    feeds: [
-      {
-        channel: peopleChannel,
-        admit(uid, viewer) {
-          if (!viewer) throw notSignedIn();
-          if (viewer.uid !== uid) throw forbidden('You can watch only your own follows.');
-        },
-      },
-    ],
+    feeds: [ownFeed(peopleChannel)],
     jobs: [closeSocketsJob(context)],
   };
 }

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import type { ConnectionSettings } from './connections';
 import type { Authenticate, Viewer } from './context';
-import { databaseDown, toApiError } from './errors';
+import { databaseDown, forbidden, notSignedIn, toApiError } from './errors';
 import { openRelay } from './relay';
 import { feedRoom, memberRoom, serveSocket, sessionRoom } from './socket';
 
@@ -16,11 +16,20 @@ export interface Feed {
   admit: (key: string, viewer: Viewer | null) => unknown;
 }
 
+/** A feed whose key is the watcher's own uid, or the one that all members share. */
+export function ownFeed(channel: Channel, sharedKey?: string): Feed {
+  return {
+    channel,
+    admit(key, viewer) {
+      if (!viewer) throw notSignedIn();
+      if (key !== viewer.uid && key !== sharedKey) throw forbidden('You can watch only your own feed.');
+    },
+  };
+}
+
 /** Reaches sockets on every server process. Call it only after the change is committed. */
 export interface Live {
   publish<C extends Channel>(channel: C, key: string, message: MessageOf<C>): void;
-  /** Ends one member's watch, or everyone's. */
-  evict(channel: Channel, key: string, uid?: string): void;
   closeSession(sessionId: string): void;
   closeMember(uid: string): void;
 }
@@ -32,9 +41,9 @@ export interface LiveServer extends Live {
 }
 
 /** What every process does to its own sockets in a room. */
-type Order = { room: string } & ({ emit: [string, string, unknown] } | { leave: string } | { close: true });
+type Order = { room: string } & ({ emit: [string, string, unknown] } | { close: true });
 
-export async function openLive(settings: ConnectionSettings, logger: Logger): Promise<LiveServer> {
+export function openLive(settings: ConnectionSettings, logger: Logger): LiveServer {
   const io = new Server({
     path: SOCKET_PATH,
     // Without polling, several processes need no sticky sessions.
@@ -44,16 +53,15 @@ export async function openLive(settings: ConnectionSettings, logger: Logger): Pr
   });
 
   function obey(order: Order): void {
-    const sockets = io.in(order.room);
+    const sockets = io.local.in(order.room);
     if ('emit' in order) sockets.emit(...order.emit);
-    else if ('leave' in order) sockets.socketsLeave(order.leave);
     else sockets.disconnectSockets(true);
   }
 
   // A client that reconnects is checked again and refetches, which makes up for whatever it missed.
-  const relay = await openRelay(settings, logger, {
+  const relay = openRelay(io, settings, logger, {
     onMessage: obey,
-    onGap: () => io.disconnectSockets(true),
+    onGap: () => io.local.disconnectSockets(true),
   });
 
   function order(given: Order): void {
@@ -64,8 +72,6 @@ export async function openLive(settings: ConnectionSettings, logger: Logger): Pr
   return {
     publish: (channel, key, message) =>
       order({ room: feedRoom(channel, key), emit: [channel.name, key, message] }),
-    evict: (channel, key, uid) =>
-      order({ room: uid ? memberRoom(uid) : feedRoom(channel, key), leave: feedRoom(channel, key) }),
     closeSession: (sessionId) => order({ room: sessionRoom(sessionId), close: true }),
     closeMember: (uid) => order({ room: memberRoom(uid), close: true }),
     attach(http, feeds, authenticate) {

@@ -5,7 +5,8 @@ import pg from 'pg';
 const SQL_STATES = /^(08(?!P01)|53|57|25P03|25006)/;
 const NETWORK_CODES = /^E(CONN\w+|HOST\w+|NET\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN)$/;
 /** pg's own errors have no code. */
-const DRIVER_MESSAGES = /^Connection terminated|is not queryable$|when trying to connect$|^timeout expired$/;
+const DRIVER_MESSAGES =
+  /^Connection terminated|is not queryable$|when trying to connect$|^timeout expired$|after calling end on the pool$/;
 
 /** True when PostgreSQL is out of reach or overwhelmed, rather than asked something wrong. */
 export function isDatabaseOutage(error: unknown): boolean {

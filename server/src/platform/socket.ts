@@ -51,13 +51,6 @@ export function serveSocket(socket: Socket, feeds: Feed[], logger: Logger): void
       throw new ApiError(429, 'too_many_feeds', 'Too many live feeds are open.');
     await admit(key, viewer);
     await socket.join(feedRoom(channel, key));
-    try {
-      // An eviction between the check and the join would have missed this socket.
-      await admit(key, viewer);
-    } catch (error) {
-      await socket.leave(feedRoom(channel, key));
-      throw error;
-    }
   });
   on('unwatch', ({ channel }, key) => socket.leave(feedRoom(channel, key)));
 }

@@ -1,11 +1,11 @@
 import { MAX_POLLS_PER_MEMBER } from '@reelbout/core';
 import { and, eq } from 'drizzle-orm';
 import { lockUser } from '../accounts/users';
-import { findTitles } from '../lists/titles';
 import type { Context } from '../platform/context';
 import type { Database } from '../platform/database';
 import { ApiError, forbidden } from '../platform/errors';
 import type { TitleCatalog } from '../titles/catalog';
+import { requireSummaries } from '../titles/summaries';
 import { polls } from './tables';
 
 export async function createPoll(
@@ -19,7 +19,7 @@ export async function createPoll(
     (await tx.$count(polls, and(eq(polls.id, id), isMine))) > 0;
   if (await isStored(db)) return;
 
-  const [left, right] = await findTitles(catalog, [leftId, rightId]);
+  const [left, right] = await requireSummaries(catalog, [leftId, rightId]);
   await db.transaction(async (tx) => {
     await lockUser(tx, uid);
     await tx

@@ -11,12 +11,10 @@ import { eq } from 'drizzle-orm';
 import type { Notifier } from '../notifications/notifier';
 import type { Context } from '../platform/context';
 import type { TitleCatalog } from '../titles/catalog';
+import { ANY_COUNTRY } from '../titles/detailsCache';
 import { nullIfUnavailable } from '../titles/errors';
 import { collectBoxes, setOutBoxes } from './boxes';
 import { showdowns } from './tables';
-
-/** Popularity is the same in every country's copy. */
-export const ANY_COUNTRY = 'US';
 
 export interface ShowdownParts extends Pick<Context, 'db' | 'now'> {
   catalog: Pick<TitleCatalog, 'details'>;

@@ -1,6 +1,5 @@
 import type { ParsedInputOf, RoundCounts, showdownEndpoints, ShowdownPick } from '@reelbout/core';
 import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
-import type { PgPreparedQuery } from 'drizzle-orm/pg-core';
 import type { Database } from '../platform/database';
 import { anySlot } from './boxes';
 import { ballotBoxes, ballots, showdowns } from './tables';
@@ -21,23 +20,27 @@ interface ShowdownQueries {
   cast(ballot: Ballot, uid: string): Promise<Standing | undefined>;
 }
 
-const given = sql.placeholder;
-const standing = {
-  ...getTableColumns(showdowns),
-  openCounts: sql<RoundCounts | null>`(
-    select json_agg(pair order by match) from (
-      select match, array[sum(votes_left), sum(votes_right)] as pair
-      from ${ballotBoxes} where showdown_id = showdowns.id group by match) as sums)`,
-  picks: sql<ShowdownPick[]>`(
-    select coalesce(json_agg(pick), '[]') from (
-      select round, match, side from ${ballots}
-      where uid = ${given('uid')} and showdown_id = showdowns.id order by round, match) as pick)`,
-};
+export function prepareQueries(db: Database): ShowdownQueries {
+  const given = sql.placeholder;
+  const standing = {
+    ...getTableColumns(showdowns),
+    openCounts: sql<RoundCounts | null>`(
+      select json_agg(pair order by match) from (
+        select match, array[sum(votes_left), sum(votes_right)] as pair
+        from ${ballotBoxes} where showdown_id = showdowns.id group by match) as sums)`,
+    picks: sql<ShowdownPick[]>`(
+      select coalesce(json_agg(pick), '[]') from (
+        select round, match, side from ${ballots}
+        where uid = ${given('uid')} and showdown_id = showdowns.id order by round, match) as pick)`,
+  };
+  const latest = db
+    .select(standing)
+    .from(showdowns)
+    .where(lte(showdowns.id, given('id')))
+    .orderBy(desc(showdowns.id))
+    .limit(1)
+    .prepare('showdown_latest');
 
-/** Locks a box, stores the ballot unless it is a second one, counts it, and reads the standing. */
-export function prepareBallot(
-  db: Database,
-): PgPreparedQuery<{ execute: Standing[]; all: unknown; values: unknown }> {
   const isChosenBox = sql`(showdown_id, round, match, slot)
     = (${given('id')}, ${given('round')}, ${given('match')}, ${given('slot')})`;
   const box = db.$with('box', {}).as(sql`
@@ -53,23 +56,13 @@ export function prepareBallot(
     update ${ballotBoxes}
     set votes_left = votes_left + (side = 'left')::int, votes_right = votes_right + (side = 'right')::int
     from ballot where ${isChosenBox}`);
-  return db
+  const cast = db
     .with(box, ballot, count)
     .select(standing)
     .from(showdowns)
     .where(and(eq(showdowns.id, given('id')), sql`exists (select from ballot)`))
     .prepare('showdown_cast');
-}
 
-export function prepareQueries(db: Database): ShowdownQueries {
-  const cast = prepareBallot(db);
-  const latest = db
-    .select(standing)
-    .from(showdowns)
-    .where(lte(showdowns.id, given('id')))
-    .orderBy(desc(showdowns.id))
-    .limit(1)
-    .prepare('showdown_latest');
   return {
     latest: async (id, uid) => (await latest.execute({ id, uid }))[0],
     cast: async ({ titleId = null, ...pick }, uid) =>

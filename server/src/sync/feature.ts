@@ -1,6 +1,6 @@
 import { syncChannel, syncEndpoints } from '@reelbout/core';
 import type { Context, Feature } from '../platform/context';
-import { forbidden, notSignedIn } from '../platform/errors';
+import { ownFeed } from '../platform/live';
 import { route } from '../platform/route';
 import type { TitleCatalog } from '../titles/catalog';
 import { createAnnouncer } from './announcer';
@@ -25,14 +25,6 @@ export function syncFeature({ db, live, now }: Context, catalog: TitleCatalog): 
         serverTime: now().toISOString(),
       })),
     ],
-    feeds: [
-      {
-        channel: syncChannel,
-        admit(uid, viewer) {
-          if (!viewer) throw notSignedIn();
-          if (viewer.uid !== uid) throw forbidden('You can watch only your own changes.');
-        },
-      },
-    ],
+    feeds: [ownFeed(syncChannel)],
   };
 }

@@ -13,8 +13,8 @@ import { createSingleFlight, MAX_WAIT_MS, MAX_WAIT_WITH_COPY_MS, within } from '
 
 const TITLES_IN_MEMORY = 5_000;
 const LOOKUP_BUDGET_MS = 4_000;
-/** Recommendations are the same everywhere, so any country's copy serves. */
-const ANY_COUNTRY = 'US';
+/** All but the offers is the same everywhere, so any country's copy serves. */
+export const ANY_COUNTRY = 'US';
 
 export interface DetailsCache {
   /** Null for a title that neither TMDB nor we know. */

@@ -3,7 +3,7 @@ import { ApiError } from '../platform/errors';
 /** TMDB failed, was too slow, or has too many of our calls waiting. */
 export class TitlesUnavailable extends ApiError {
   constructor() {
-    super(503, 'titles_unavailable', 'The film database can’t be reached. Try again in a moment.');
+    super(503, 'titles_unavailable', "The film database can't be reached. Try again in a moment.");
   }
 }
 

@@ -16,7 +16,7 @@ export function titlesFeature(catalog: TitleCatalog, loadImage: ImageLoader): Fe
       route(titleEndpoints.wellKnown, ({ input, request }) => catalog.for(request).wellKnown(input.page)),
       route(titleEndpoints.details, async ({ input, request }) => {
         const title = await catalog.for(request).details(input.id, input.country);
-        if (!title) throw notFound('That title isn’t in the film database.');
+        if (!title) throw notFound("That title isn't in the film database.");
         return title;
       }),
       route(titleEndpoints.lookup, ({ input, request }) =>

@@ -88,7 +88,9 @@ test("the pick follows the member's canon, services and country", async () => {
     'The Hit, from your watchlist',
     'The Hit, from your watchlist',
   ]);
-  expect(await inboxOf(members[0])).toMatchObject([{ kind: 'tonight', posterPath: farce.posterPath }]);
+  expect(await inboxOf(members[0])).toMatchObject([
+    { kind: 'tonight', titleId: farce.id, posterPath: farce.posterPath },
+  ]);
   await eventually(() => heard).toHaveLength(1);
 });
 
