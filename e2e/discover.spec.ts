@@ -1,7 +1,7 @@
 import { discoverEndpoints } from '@reelbout/core';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { button, cutServer, text } from './support/steps';
+import { button, cutServer, retryIfOffered, text } from './support/steps';
 import { standInForYouTube } from './support/youtube';
 
 const region = (page, name) => page.getByRole('region', { name, exact: true });
@@ -111,7 +111,7 @@ test('offline, Discover says so and shows what it last had, after a restart too'
   await page.goto('/discover');
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await reconnect();
-  await button(page, 'Retry').click();
+  await retryIfOffered(page);
   const first = await button(page, /^Number 1,/).getAttribute('aria-label');
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('discoverPage')));
 

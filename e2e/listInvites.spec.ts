@@ -4,7 +4,7 @@ import { field, finishSignIn, signInAs } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { addFriends, FILM_IDS, heading, openTab } from './support/listSteps';
-import { button, text } from './support/steps';
+import { button, cutServer, text } from './support/steps';
 
 for (const restart of [false, true]) {
   test(`a guest sees an invite, signs in and is joined${restart ? ', across a restart' : ''}`, async ({
@@ -90,4 +90,41 @@ test('the owner renames and deletes a list', async ({ page, stack }) => {
   await button(page, 'Delete').click();
   await expect(heading(page, 'Rank together')).toBeVisible();
   await expect.poll(async () => (await bruno.attempt(calls.read, { id })).status).toBe(404);
+});
+
+test('a member removed while voting never sees the list again, even offline', async ({ page, stack }) => {
+  const [ada, bruno] = await addFriends(stack);
+  const { id } = await addList(ada, { titleIds: FILM_IDS, members: [bruno] });
+  await signInAs(page, stack, bruno);
+  await page.goto(`/lists/${id}`);
+  await button(page, 'Vote').click();
+  await expect(button(page, 'Poll')).toBeVisible();
+  await ada.call(calls.removeMember, { id, uid: bruno.uid });
+  await expect(text(page, "You're not a member of this list")).toBeVisible();
+
+  await cutServer(page);
+  await page.reload();
+  await expect(heading(page, "You're offline")).toBeVisible();
+  await expect(button(page, /^Pick /)).toHaveCount(0);
+});
+
+test('an open list says at once that the network is gone, and that the session has ended', async ({
+  page,
+  stack,
+}) => {
+  const [ada] = await addFriends(stack);
+  const { id } = await addList(ada, { titleIds: FILM_IDS });
+  await signInAs(page, stack, ada);
+  await page.goto(`/lists/${id}`, { waitUntil: 'networkidle' });
+  await page.context().setOffline(true);
+  await expect(text(page, "You're offline")).toBeVisible();
+  await button(page, 'Vote').click();
+  await button(page, 'Left').click();
+
+  await stack.server.context.pool.query('delete from sessions');
+  await page.context().setOffline(false);
+  await expect(text(page, 'Signed out, with 1 change waiting')).toBeVisible();
+  await inspect(page, 'list-lapsed');
+  await button(page, 'Sign in').click();
+  await expect(field(page, 'E-mail address')).toBeVisible();
 });

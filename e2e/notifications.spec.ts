@@ -62,7 +62,7 @@ test('the bell and the inbox are live, and each row opens its subject', async ({
   await button(page, 'Mark all read').click();
   await expect(button(page, /^Unread/)).toHaveCount(0);
   await expect.poll(() => member.call(notificationEndpoints.unread, {})).toEqual({ ids: [] });
-  await visit(new RegExp(`^Tonight's pick: ${pick.name}, on Netflix`), '/tonight', pick.name);
+  await visit(new RegExp(`^Tonight's pick: ${pick.name}, on Netflix`), `/title/${pick.id}`, pick.name);
 });
 
 test('a push reaches the device, and a tap opens its subject and reads it', async ({ page, stack }) => {

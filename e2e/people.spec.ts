@@ -124,6 +124,10 @@ test('the taste match gives agreement, an argument and titles to want', async ({
   const want = page.getByRole('checkbox', { name: /^Want: / }).first();
   await want.click();
   await expect(want).toBeChecked();
+
+  await button(page, 'Settle it with a poll').click();
+  await expect(page).toHaveURL(/\/poll\//);
+  await expect(button(page, /^Vote for /)).toHaveCount(2);
 });
 
 test('a follow made offline shows at once, survives a restart and is sent later', async ({ page, stack }) => {

@@ -155,6 +155,5 @@ test("a debate's link asks a guest to sign in, then counts their vote", async ({
   await expect(text(page, 'The Thing won with 100% of 1 vote')).toBeVisible();
   await inspect(page, 'debate-closed');
   await button(page, 'Back').click();
-  await button(page, 'Refresh').dispatchEvent('click');
   await expect(cards).toHaveCount(1);
 });

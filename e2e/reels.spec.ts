@@ -1,7 +1,7 @@
 import { catalogueTitle } from '../dev/tmdb';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { button, cutServer, onboard, text } from './support/steps';
+import { button, cutServer, onboard, retryIfOffered, text } from './support/steps';
 import { standInForYouTube } from './support/youtube';
 
 const current = (page) => page.getByTestId('current-reel').getByRole('article');
@@ -113,7 +113,7 @@ test('a restart repeats nothing, and offline it goes on with the saved reels', a
   await expect(text(page, "You're offline")).toBeVisible();
   await inspect(page, 'reels-offline');
   await reconnect();
-  await button(page, 'Retry').click();
+  await retryIfOffered(page);
   await expect(text(page, "You're offline")).toBeHidden();
   await expect(button(page, `Open ${names[5]}`)).toBeInViewport();
 });

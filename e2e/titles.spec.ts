@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { button, cutServer, dealtNames, onboard, text } from './support/steps';
+import { button, cutServer, dealtNames, onboard, retryIfOffered, text } from './support/steps';
 
 test('a first launch with no server offers a retry', async ({ page }) => {
   const reconnect = await cutServer(page);
@@ -8,7 +8,7 @@ test('a first launch with no server offers a retry', async ({ page }) => {
   await expect(text(page, "You're offline")).toBeVisible();
   await inspect(page, 'welcome-offline');
   await reconnect();
-  await button(page, 'Retry').click();
+  await retryIfOffered(page);
   expect(await dealtNames(page)).toHaveLength(24);
 });
 

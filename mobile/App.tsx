@@ -27,7 +27,10 @@ export function App({ services }: { services: AppServices }): ReactNode {
               <StartupGate>
                 <LockGate>
                   <SavingNotice />
-                  <Entrance />
+                  {/* Under the notice, screens have no status bar to clear. */}
+                  <SafeAreaProvider>
+                    <Entrance />
+                  </SafeAreaProvider>
                   <SignInPrompt />
                   <WhileUnlocked>
                     <ToastHost />

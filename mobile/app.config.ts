@@ -3,7 +3,7 @@ import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'app.reelbout';
 const BLACK = '#000000';
-const LINK_PATHS = ['/poll/', '/join/', '/u/'];
+const LINK_PATHS = ['/poll/', '/join/', '/u/', '/showdown'];
 
 // A phone build is tied to one server, whose https links open the app.
 const serverUrl = process.env.PUBLIC_URL?.replace(/\/+$/, '');

@@ -35,7 +35,7 @@ it('saved votes have room, and are part of backups', () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
 
-it("the server's poll, invite and profile links open the app", () => {
+it("the server's poll, invite, profile and Showdown links open the app", () => {
   expect(ios.entitlements).toEqual({
     'com.apple.developer.associated-domains': ['applinks:reelbout.example'],
   });
@@ -44,5 +44,6 @@ it("the server's poll, invite and profile links open the app", () => {
     'reelbout.example/poll/',
     'reelbout.example/join/',
     'reelbout.example/u/',
+    'reelbout.example/showdown',
   ]);
 });

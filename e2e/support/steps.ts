@@ -41,3 +41,7 @@ export async function cutServer(page: Page) {
   await page.route('**/api/**', (route) => route.abort());
   return () => page.unroute('**/api/**');
 }
+
+/** Presses Retry, unless the app has already found by itself that the server is back. */
+export const retryIfOffered = (page: Page) =>
+  button(page, 'Retry').evaluateAll(([retry]: HTMLElement[]) => retry?.click());

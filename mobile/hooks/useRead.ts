@@ -25,8 +25,11 @@ export function useRead<Answer, Input>(
   const offline = useAppSelector(selectOffline);
   const query = endpoint.useQuery(input, { refetchOnMountOrArgChange: true });
   const failure = query.isError ? (query.error as ApiFailure) : undefined;
-  // After a refusal, such as removal from a list, the old answer is no longer the user's to see.
-  const refused = failure !== undefined && isRefusal(failure);
+  // After a refusal, such as removal from a list, the old answer is never again the user's to see.
+  const answerId = JSON.stringify([owner, input, query.fulfilledTimeStamp]);
+  const [refusedId, setRefusedId] = useState<string>();
+  if (failure && isRefusal(failure) && refusedId !== answerId) setRefusedId(answerId);
+  const refused = refusedId === answerId;
   const latest: Answer | undefined = refused ? undefined : query.currentData;
 
   const key = keep && input !== skipToken ? `${owner}/${endpoint.name}/${JSON.stringify(input)}` : null;

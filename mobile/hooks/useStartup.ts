@@ -3,14 +3,16 @@ import { addNetworkStateListener } from 'expo-network';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { fontFiles } from '../constants/fontFiles';
+import { checkConnection } from '../services/api';
 import { watchOtherTabs } from '../services/otherTabs';
-import { useServices } from '../store/hooks';
+import { useAppDispatch, useServices } from '../store/hooks';
 import { KEY_PREFIX } from '../store/saving/cabinet';
 
 type Stage = 'loading' | 'failed' | 'ready';
 
 /** Loads the fonts and the saved data, before which no screen is drawn, and starts syncing. */
 export function useStartup(): { stage: Stage; retry: () => void } {
+  const dispatch = useAppDispatch();
   const { saver, sync } = useServices();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const [stage, setStage] = useState<Stage>('loading');
@@ -35,13 +37,13 @@ export function useStartup(): { stage: Stage; retry: () => void } {
     const stop = sync.start();
     const subscriptions = [
       AppState.addEventListener('change', (state) => state === 'active' && sync.wake()),
-      addNetworkStateListener(({ isConnected }) => isConnected && sync.wake()),
+      addNetworkStateListener(({ isConnected }) => (isConnected ? sync.wake() : dispatch(checkConnection()))),
     ];
     return () => {
       stop();
       for (const subscription of subscriptions) subscription.remove();
     };
-  }, [sync]);
+  }, [dispatch, sync]);
 
   return { stage: fontsLoaded || fontError ? stage : 'loading', retry: open };
 }

@@ -1,5 +1,12 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { requestFor, type AnswerOf, type ApiRequest, type Endpoint, type InputOf } from '@reelbout/core';
+import {
+  healthEndpoint,
+  requestFor,
+  type AnswerOf,
+  type ApiRequest,
+  type Endpoint,
+  type InputOf,
+} from '@reelbout/core';
 import { connectionChanged, selectOffline } from '../store/slices/connection';
 import { selectOwner } from '../store/slices/saving';
 import { selectToken, tokenChanged } from '../store/slices/session';
@@ -40,6 +47,12 @@ export function callEndpoint<E extends Endpoint>(
   input: InputOf<E>,
 ): AppThunk<Promise<ApiOutcome<AnswerOf<E>>>> {
   return callServer(requestFor(endpoint, input)) as AppThunk<Promise<ApiOutcome<AnswerOf<E>>>>;
+}
+
+/** On a hint that the connection is gone, so that open screens say so without waiting for their next call. */
+export function checkConnection(): AppThunk {
+  return (dispatch, getState) =>
+    void (selectOffline(getState()) || dispatch(callEndpoint(healthEndpoint, {})));
 }
 
 export type BaseQuery = BaseQueryFn<ApiRequest, unknown, ApiFailure>;

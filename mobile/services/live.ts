@@ -25,7 +25,12 @@ export interface Live {
 
 type Watcher = WatchRequest & LiveHandlers<Channel>;
 
-export function createLive(serverUrl: string, onTokenRefused: (token: string) => void): Live {
+interface Troubles {
+  onTokenRefused: (token: string) => void;
+  onUnreachable: () => void;
+}
+
+export function createLive(serverUrl: string, { onTokenRefused, onUnreachable }: Troubles): Live {
   const watchers = new Set<Watcher>();
   let token: string | null = null;
   let socket: Socket | undefined;
@@ -66,7 +71,8 @@ export function createLive(serverUrl: string, onTokenRefused: (token: string) =>
       .on('disconnect', retryLater)
       .on('connect_error', ({ data }: Error & { data?: WatchReply }) => {
         retryLater();
-        if (token && data?.error?.code === 'not_signed_in') onTokenRefused(token);
+        if (!data) onUnreachable();
+        else if (token && data.error?.code === 'not_signed_in') onTokenRefused(token);
       })
       .onAny((channel: string, key: string, message: unknown) => {
         for (const watcher of watchersOf(channel, key)) watcher.onMessage?.(message);

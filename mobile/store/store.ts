@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
-import { api, tokenRefused } from '../services/api';
+import { api, checkConnection, tokenRefused } from '../services/api';
 import type { AppServices } from '../services/appServices';
 import { createHttpClient } from '../services/http';
 import { createLive } from '../services/live';
@@ -27,7 +27,10 @@ export function createAppStore(services: AppServices): AppStore {
     keptReads,
     tokens,
     saver: createSaver({ storage: services.storage, tokens, keptReads }, () => store),
-    live: createLive(services.serverUrl, (token) => store.dispatch(tokenRefused(token))),
+    live: createLive(services.serverUrl, {
+      onTokenRefused: (token) => store.dispatch(tokenRefused(token)),
+      onUnreachable: () => store.dispatch(checkConnection()),
+    }),
     sync: createSyncEngine(() => ({ ...store, tools })),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreTools>({ extra: tools });

@@ -5,6 +5,7 @@ import { ProfileSetUp } from '../../components/auth/ProfileSetUp';
 import { SignInCard } from '../../components/auth/SignInCard';
 import { useSignIn } from '../../hooks/auth/useSignIn';
 import { useSignInExit } from '../../hooks/auth/useSignInExit';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAppSelector } from '../../store/hooks';
 import { selectSignedInUser } from '../../store/membership';
 
@@ -16,6 +17,7 @@ export function SignInScreen(): ReactNode {
   // Stays true once the profile is saved, so that the form is still there as the screen slides away.
   const [settingUp, setSettingUp] = useState(false);
   if (user?.handle === null && !settingUp) setSettingUp(true);
+  useAndroidBack(steps.requestId && !settingUp ? steps.changeAddress : undefined);
 
   if (user && settingUp) return <ProfileSetUp user={user} onLater={leave} />;
   return (

@@ -14,7 +14,7 @@ export function ImportReviewScreen(): ReactNode {
   const left = useAppSelector(selectDoubtCount);
   const { resting, once } = useSingleTap();
   return (
-    <Screen title="Review" trailing={row && `${left.toLocaleString('en-US')} left`}>
+    <Screen searching title="Review" trailing={row && `${left.toLocaleString('en-US')} left`}>
       {row ? (
         <DoubtReview
           key={left}

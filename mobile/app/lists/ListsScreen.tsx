@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ListIndex } from '../../components/lists/ListIndex';
-import { MembersOnly } from '../../components/people/MembersOnly';
+import { MembersOnly } from '../../components/auth/MembersOnly';
 import { Screen } from '../../components/ui';
 
 export function ListsScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { InboxList } from '../../components/notifications/InboxList';
-import { MembersOnly } from '../../components/notifications/MembersOnly';
+import { ForMembers } from '../../components/notifications/ForMembers';
 import { IconButton, Screen } from '../../components/ui';
 
 export function InboxScreen(): ReactNode {
@@ -17,9 +17,9 @@ export function InboxScreen(): ReactNode {
         />
       }
     >
-      <MembersOnly>
+      <ForMembers>
         <InboxList />
-      </MembersOnly>
+      </ForMembers>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { MembersOnly } from '../../components/notifications/MembersOnly';
+import { ForMembers } from '../../components/notifications/ForMembers';
 import { Toggles } from '../../components/notifications/Toggles';
 import { layout, Screen } from '../../components/ui';
 
@@ -8,9 +8,9 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <Screen title="Notifications">
       <ScrollView contentContainerStyle={layout.page}>
-        <MembersOnly>
+        <ForMembers>
           <Toggles />
-        </MembersOnly>
+        </ForMembers>
       </ScrollView>
     </Screen>
   );

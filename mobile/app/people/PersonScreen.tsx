@@ -1,9 +1,9 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { TypeFilter } from '@reelbout/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { PersonHeader, PersonSkeleton } from '../../components/people/PersonHeader';
-import { PersonMenu } from '../../components/people/PersonMenu';
+import { PersonMenu, type Step } from '../../components/people/PersonMenu';
 import { NothingRanked, PrivateNotice } from '../../components/people/ProfileNotices';
 import { TasteMatch } from '../../components/people/TasteMatch';
 import { CanonList } from '../../components/ranking/CanonList';
@@ -11,13 +11,13 @@ import { TypeSwitch } from '../../components/title/TypeSwitch';
 import {
   IconButton,
   layout,
+  PullToRefresh,
   ReadPlaceholder,
   RetryBanner,
   Screen,
   SkeletonRows,
   UnderlinedTabs,
 } from '../../components/ui';
-import { colors } from '../../constants/theme';
 import { useRefresh } from '../../hooks/discover/useRefresh';
 import { usePerson } from '../../hooks/people/usePerson';
 import { useShareProfile } from '../../hooks/people/useShareProfile';
@@ -29,6 +29,7 @@ const TABS = [
 
 export function PersonScreen({ route }: StaticScreenProps<{ handle: string }>): ReactNode {
   const navigation = useNavigation();
+  const menuStep = useState<Step>();
   const [tab, setTab] = useState('canon');
   const [filter, setFilter] = useState<TypeFilter>('all');
   const { profile, canon, isMe } = usePerson(route.params.handle, tab === 'canon' ? filter : 'all');
@@ -62,20 +63,13 @@ export function PersonScreen({ route }: StaticScreenProps<{ handle: string }>): 
       trailing={
         <>
           <IconButton icon="share-outline" label="Share profile" onPress={() => share(person.handle)} />
-          {!isMe && <PersonMenu person={person} onBlocked={navigation.goBack} />}
+          {!isMe && <PersonMenu person={person} heldStep={menuStep} onBlocked={navigation.goBack} />}
         </>
       }
     >
       <CanonList
         entries={matching ? [] : entries}
-        refreshControl={
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={refresh}
-            tintColor={colors.text}
-            colors={[colors.accent]}
-          />
-        }
+        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
         ListHeaderComponent={
           <View style={layout.stack}>
             <RetryBanner read={profile} />

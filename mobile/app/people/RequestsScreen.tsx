@@ -1,6 +1,6 @@
 import { countOf } from '@reelbout/core';
 import type { ReactNode } from 'react';
-import { MembersOnly } from '../../components/people/MembersOnly';
+import { MembersOnly } from '../../components/auth/MembersOnly';
 import { PagedPeople } from '../../components/people/PagedPeople';
 import { PersonRow } from '../../components/people/PersonRow';
 import { RequestButtons } from '../../components/people/RequestButtons';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { MembersOnly } from '../../components/people/MembersOnly';
+import { MembersOnly } from '../../components/auth/MembersOnly';
 import { MyPolls } from '../../components/polls/MyPolls';
 import { Screen } from '../../components/ui';
 

@@ -10,7 +10,7 @@ export function NewPollScreen({ route }: StaticScreenProps<{ titleId: string }>)
   const { title, read } = useTitleDetails(route.params.titleId);
   const createPoll = useCreatePoll('replace');
   return (
-    <Screen title="Pick an opponent">
+    <Screen searching title="Pick an opponent">
       {title ? (
         <OpponentPicker title={title} onPick={(opponent) => createPoll(title, opponent)} />
       ) : (

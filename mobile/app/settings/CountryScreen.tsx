@@ -26,7 +26,7 @@ export function CountryScreen(): ReactNode {
     navigation.goBack();
   };
   return (
-    <Screen title="Country">
+    <Screen searching title="Country">
       <ChoiceList
         searchLabel="Search countries"
         read={read}

@@ -9,7 +9,11 @@ import { useMyServices } from '../../hooks/settings/useMyServices';
 export function ServicesScreen(): ReactNode {
   const { read, chosen, toggle } = useMyServices();
   return (
-    <Screen title="Streaming services" trailing={chosen.length > 0 ? `${chosen.length} chosen` : null}>
+    <Screen
+      searching
+      title="Streaming services"
+      trailing={chosen.length > 0 ? `${chosen.length} chosen` : null}
+    >
       <ChoiceList
         searchLabel="Search services"
         read={read}

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Tournament } from '../../components/showdown/Tournament';
 import {
   Bone,
   EmptyState,
   IconButton,
   layout,
+  PullToRefresh,
   ReadPlaceholder,
   RetryBanner,
   Screen,
   Skeleton,
 } from '../../components/ui';
-import { colors } from '../../constants/theme';
 import { useRefresh } from '../../hooks/discover/useRefresh';
 import { useCurrentShowdown } from '../../hooks/showdown/useCurrentShowdown';
 import { useShareLink } from '../../hooks/useShareLink';
@@ -49,14 +49,7 @@ export function ShowdownScreen(): ReactNode {
     >
       <ScrollView
         contentContainerStyle={layout.page}
-        refreshControl={
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={refresh}
-            tintColor={colors.text}
-            colors={[colors.accent]}
-          />
-        }
+        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
       >
         <RetryBanner read={read} />
         {showdown ? (

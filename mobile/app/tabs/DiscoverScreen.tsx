@@ -1,6 +1,6 @@
 import { featuredTitles } from '@reelbout/core';
 import type { ReactNode } from 'react';
-import { Platform, RefreshControl, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscoverSkeleton } from '../../components/discover/DiscoverSkeleton';
 import { Hero } from '../../components/discover/Hero';
@@ -8,8 +8,8 @@ import { SectionRail } from '../../components/discover/SectionRail';
 import { TabPage } from '../../components/navigation/TabPage';
 import { DebatesRail } from '../../components/polls/DebatesRail';
 import { ShowdownCard } from '../../components/showdown/ShowdownCard';
-import { IconButton, ReadPlaceholder, RetryBanner } from '../../components/ui';
-import { colors, HEADER_HEIGHT, space } from '../../constants/theme';
+import { IconButton, PullToRefresh, ReadPlaceholder, RetryBanner } from '../../components/ui';
+import { HEADER_HEIGHT, space } from '../../constants/theme';
 import { useDiscover } from '../../hooks/discover/useDiscover';
 import { useRefresh } from '../../hooks/discover/useRefresh';
 
@@ -28,15 +28,7 @@ export function DiscoverScreen(): ReactNode {
           <IconButton icon="refresh" label="Refresh" disabled={refreshing} onPress={refresh} />
         )
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={refreshing}
-          onRefresh={refresh}
-          progressViewOffset={top}
-          tintColor={colors.text}
-          colors={[colors.accent]}
-        />
-      }
+      refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} progressViewOffset={top} />}
       contentContainerStyle={[styles.page, hasHero && styles.underHeader]}
     >
       {sections && <RetryBanner read={read} style={[styles.banner, hasHero && [styles.overHero, { top }]]} />}

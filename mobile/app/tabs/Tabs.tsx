@@ -22,6 +22,8 @@ export const Tabs = createBottomTabNavigator({
     headerShown: false,
     tabBarActiveTintColor: colors.text,
     tabBarInactiveTintColor: colors.muted,
+    // The bar's height is fixed.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: {
       fontFamily: fonts.medium,

@@ -16,7 +16,7 @@ export function SearchScreen({ route }: StaticScreenProps<{ tab: 'people' } | un
   const [tab, setTab] = useState<string>(route.params?.tab ?? 'titles');
   const label = tab === 'people' ? 'Search people' : 'Search films and shows';
   return (
-    <Screen title={<SearchField label={label} value={text} onChange={setText} autoFocus />}>
+    <Screen searching title={<SearchField label={label} value={text} onChange={setText} autoFocus />}>
       <UnderlinedTabs label="What to search" options={TABS} value={tab} onChange={setTab} />
       {tab === 'people' ? (
         <PeopleResults text={text} />

@@ -35,7 +35,6 @@ export function FromMyCanon({ list, text }: { list: MyList; text: string }): Rea
       data={titles}
       renderItem={({ item }) => <CandidateRow list={list} title={item} />}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={layout.list}
       ListHeaderComponent={
         offersTop ? (

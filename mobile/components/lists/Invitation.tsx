@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useJoin } from '../../hooks/lists/useJoin';
+import { useAppSelector } from '../../store/hooks';
+import { selectNeedsProfile } from '../../store/membership';
 import { Bone, Button, EmptyState, ReadPlaceholder, Skeleton, Text } from '../ui';
 import { Covers } from './Covers';
 import { describeList } from './describe';
 
 export function Invitation({ code }: { code: string }): ReactNode {
   const { read, isMember, signInToJoin } = useJoin(code);
+  const needsProfile = useAppSelector(selectNeedsProfile);
   const { data: invite, failure } = read;
 
   if (failure?.code === 'dead_invite')
@@ -21,7 +24,11 @@ export function Invitation({ code }: { code: string }): ReactNode {
     );
   if (invite && (isMember ? failure?.code === 'list_full' : invite.memberCount >= MAX_LIST_MEMBERS)) {
     const message = `${invite.name} already has ${MAX_LIST_MEMBERS} members. This link works again once someone leaves.`;
-    return <EmptyState icon="people-outline" heading="This list is full" message={message} />;
+    return (
+      <EmptyState icon="people-outline" heading="This list is full" message={message}>
+        {!isMember && <Button variant="glass" label="Already in it? Sign in" onPress={signInToJoin} />}
+      </EmptyState>
+    );
   }
   if (!invite || failure) {
     return (
@@ -50,7 +57,11 @@ export function Invitation({ code }: { code: string }): ReactNode {
       <Text variant="small" color="muted" centered>
         Members see your name and how you rank its titles.
       </Text>
-      <Button label={isMember ? 'Joining' : 'Sign in to join'} busy={isMember} onPress={signInToJoin} />
+      <Button
+        label={isMember ? 'Joining' : `${needsProfile ? 'Set up your profile' : 'Sign in'} to join`}
+        busy={isMember}
+        onPress={signInToJoin}
+      />
     </>
   );
 }

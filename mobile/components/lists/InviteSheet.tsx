@@ -1,6 +1,6 @@
 import { invitePath, MAX_LIST_MEMBERS } from '@reelbout/core';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { colors, radius, space } from '../../constants/theme';
 import type { MyList } from '../../hooks/lists/useSharedList';
@@ -18,6 +18,7 @@ export function InviteSheet({ list, onClose }: { list: MyList; onClose: () => vo
   const { serverUrl } = useServices();
   const shareLink = useShareLink();
   const [confirming, setConfirming] = useState(false);
+  const [leaving, setLeaving] = useState(false);
   const [failure, setFailure] = useState<ApiFailure>();
   const [busy, run] = useBusy();
 
@@ -55,8 +56,12 @@ export function InviteSheet({ list, onClose }: { list: MyList; onClose: () => vo
     list.members.length < MAX_LIST_MEMBERS
       ? 'Anyone with this link can join the list.'
       : 'The list is full. The link works again once someone leaves.';
+  const share = (): void => {
+    onClose();
+    void shareLink(path, `Rank ${list.name} with me on Reelbout`);
+  };
   return (
-    <Sheet heading="Invite friends" message={message} onClose={onClose}>
+    <Sheet heading="Invite friends" message={message} onClose={onClose} onGone={leaving ? share : undefined}>
       {failure && <Banner icon="warning" text={`Couldn't make a new link. ${failure.message}`} />}
       <View accessible role="img" aria-label="QR code of the invite link" style={styles.code}>
         <QRCode
@@ -72,7 +77,8 @@ export function InviteSheet({ list, onClose }: { list: MyList; onClose: () => vo
       <Button
         icon="share-outline"
         label="Share link"
-        onPress={() => shareLink(path, `Rank ${list.name} with me on Reelbout`).then(onClose)}
+        // iOS cannot close a modal that has a share sheet on top of it.
+        onPress={Platform.OS === 'ios' ? () => setLeaving(true) : share}
       />
       <Button variant="plain" label="Make a new link" onPress={() => setConfirming(true)} />
     </Sheet>

@@ -49,6 +49,7 @@ export function ListPage({ list, read }: { list: MyList; read: Read<object> }): 
         itemLayoutAnimation={onShow ? REORDERING : undefined}
         // Every vote redraws the rows that are mounted.
         windowSize={5}
+        removeClippedSubviews={false}
         contentContainerStyle={layout.list}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MyList } from '../../hooks/lists/useSharedList';
 import { TitleResults } from '../title/TitleResults';
-import { Button, layout, Screen, SearchField, Text, UnderlinedTabs } from '../ui';
+import { Button, layout, LiveText, Screen, SearchField, UnderlinedTabs } from '../ui';
 import { CandidateRow } from './CandidateRow';
 import { FromMyCanon } from './FromMyCanon';
 
@@ -17,7 +17,10 @@ export function TitlePicker({ list }: { list: MyList }): ReactNode {
   const [source, setSource] = useState(SOURCES[0].value);
   const count = list.titles.length;
   return (
-    <Screen title={<SearchField label={SEARCH_LABELS[list.kind]} value={text} onChange={setText} />}>
+    <Screen
+      searching
+      title={<SearchField label={SEARCH_LABELS[list.kind]} value={text} onChange={setText} />}
+    >
       <UnderlinedTabs label="Where to look" options={SOURCES} value={source} onChange={setSource} />
       {source === 'My canon' ? (
         <FromMyCanon list={list} text={text} />
@@ -25,11 +28,11 @@ export function TitlePicker({ list }: { list: MyList }): ReactNode {
         <TitleResults text={text} renderRow={(title) => <CandidateRow list={list} title={title} />} />
       )}
       <View style={[layout.row, layout.footer]}>
-        <Text variant="small" color="secondary" aria-live="polite" style={layout.fill}>
+        <LiveText variant="small" color="secondary" style={layout.fill}>
           {count < MAX_LIST_TITLES
             ? `${countOf(count, 'title')} in the list`
             : `The list is full, at ${MAX_LIST_TITLES} titles`}
-        </Text>
+        </LiveText>
         <Button label="Done" onPress={navigation.goBack} />
       </View>
     </Screen>

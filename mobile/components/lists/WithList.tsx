@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSharedList, type MyList } from '../../hooks/lists/useSharedList';
 import type { Read } from '../../hooks/useRead';
-import { MembersOnly } from '../people/MembersOnly';
+import { MembersOnly } from '../auth/MembersOnly';
 import { layout, ReadPlaceholder, Screen, SkeletonRows } from '../ui';
 
 interface Props {

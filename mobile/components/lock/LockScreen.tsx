@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { space } from '../../constants/theme';
 import { useUnlockPrompt } from '../../hooks/lock/useUnlockPrompt';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { EmptyState, SafeFrame, Wordmark } from '../ui';
 
 /** On iOS it also covers a share sheet or picker that was left open. */
@@ -13,6 +14,8 @@ function TopLayer({ children }: { children: ReactNode }): ReactNode {
 
 export function LockScreen(): ReactNode {
   const prompt = useUnlockPrompt();
+  // Or Back would close the screens that are hidden behind the lock.
+  useAndroidBack(BackHandler.exitApp);
   return (
     <TopLayer>
       <SafeFrame>

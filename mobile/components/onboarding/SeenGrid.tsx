@@ -5,7 +5,7 @@ import { useDealtTitles } from '../../hooks/onboarding/useDealtTitles';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useAppSelector } from '../../store/hooks';
 import { selectSeenTitles } from '../../store/slices/marks';
-import { Bone, Button, EmptyState, layout, ReadPlaceholder, RetryBanner, Skeleton, Text } from '../ui';
+import { Bone, Button, EmptyState, layout, LiveText, ReadPlaceholder, RetryBanner, Skeleton } from '../ui';
 import { SeenTile } from './SeenTile';
 
 const COLUMNS = 3;
@@ -63,9 +63,9 @@ export function SeenGrid({
         )}
       </ScrollView>
       <View style={[layout.footer, styles.footer]}>
-        <Text variant="caption" color="secondary" centered aria-live="polite">
+        <LiveText variant="caption" color="secondary" centered>
           {progressHint(seenCount)}
-        </Text>
+        </LiveText>
         <View style={layout.row}>
           <Button
             variant="glass"

@@ -2,10 +2,12 @@ import type { CommonTitle } from '@reelbout/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useCreatePoll } from '../../hooks/polls/useCreatePoll';
 import { Matchup, type Side } from '../ranking/Matchup';
-import { Chip, layout, SectionHeading, Text } from '../ui';
+import { Button, Chip, layout, SectionHeading, Text } from '../ui';
 
 export function Argument({ mine, theirs }: { mine: CommonTitle; theirs: CommonTitle }): ReactNode {
+  const createPoll = useCreatePoll();
   const renderRanks = (side: Side): ReactNode => {
     const isMine = side === 'left';
     const { myRank, theirRank } = isMine ? mine : theirs;
@@ -22,6 +24,13 @@ export function Argument({ mine, theirs }: { mine: CommonTitle; theirs: CommonTi
     <View style={layout.stack}>
       <SectionHeading title="Your biggest argument" />
       <Matchup left={mine.title} right={theirs.title} renderFoot={renderRanks} />
+      <Button
+        variant="glass"
+        compact
+        icon="stats-chart-outline"
+        label="Settle it with a poll"
+        onPress={() => createPoll(mine.title, theirs.title)}
+      />
     </View>
   );
 }

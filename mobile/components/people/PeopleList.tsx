@@ -35,7 +35,6 @@ export function PeopleList({ people, read, loadMore, empty, renderRow = rowWithF
       renderItem={({ item }) => renderRow(item)}
       onEndReached={loadMore}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={layout.list}
       ListHeaderComponent={people && <RetryBanner read={read} />}
       ListEmptyComponent={people && !loadMore ? empty : placeholder}

@@ -6,7 +6,7 @@ import { useTie } from '../../hooks/people/useTie';
 import { Button, IconButton, Row, RowGroup, Sheet } from '../ui';
 import { ReportFields } from './ReportFields';
 
-type Step = 'menu' | 'remove' | 'block' | 'report';
+export type Step = 'menu' | 'remove' | 'block' | 'report';
 
 const wordsFor = (name: string): Record<Step, { heading: string; message?: string }> => ({
   menu: { heading: name },
@@ -22,11 +22,14 @@ const wordsFor = (name: string): Record<Step, { heading: string; message?: strin
 interface Props {
   person: ListedPerson & Pick<Profile, 'followOfMe'>;
   onBlocked?: () => void;
+  /** For a screen that a guest can reach, since signing in reloads the person and this menu with them. */
+  heldStep?: [Step | undefined, (step?: Step) => void];
 }
 
 /** One sheet serves every step, since iOS cannot open a modal while another is closing. */
-export function PersonMenu({ person, onBlocked }: Props): ReactNode {
-  const [step, setStep] = useState<Step>();
+export function PersonMenu({ person, onBlocked, heldStep }: Props): ReactNode {
+  const ownStep = useState<Step>();
+  const [step, setStep] = heldStep ?? ownStep;
   const [draft, setDraft] = useState<Partial<ReportForm>>({});
   const { followOfMe } = useTie(person);
   const actions = usePersonActions(person);

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectOffline } from '../../store/slices/connection';
 import { selectSignedIn } from '../../store/slices/session';
 import { Matchup } from '../ranking/Matchup';
-import { Button, Text } from '../ui';
+import { Button, LiveText, Text } from '../ui';
 import { SideCount } from './SideCount';
 import { describeStanding } from './standing';
 
@@ -50,9 +50,9 @@ export function Ballot({ poll, picked, onVote }: Props): ReactNode {
         <Text role="heading" aria-level={2} variant={poll.question ? 'heading' : 'display'} centered>
           {pollQuestion(poll)}
         </Text>
-        <Text aria-live="polite" variant="small" color="secondary" centered>
+        <LiveText variant="small" color="secondary" centered>
           {describeStanding(poll) ?? hint}
-        </Text>
+        </LiveText>
       </View>
       <Matchup
         {...titles}
@@ -65,6 +65,6 @@ export function Ballot({ poll, picked, onVote }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ballot: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
+  ballot: { flexGrow: 1, justifyContent: 'center', gap: space.lg, userSelect: 'none' },
   question: { gap: space.xs },
 });

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { Matchup } from '../ranking/Matchup';
 import { layout, Tappable, Text } from '../ui';
-import { describeStanding } from './standing';
+import { useStanding } from './standing';
 
 export const DEBATE_CARD_WIDTH = 260;
 
 export function DebateCard({ debate }: { debate: Poll }): ReactNode {
   const navigation = useNavigation();
   const [left, right] = debate.titles;
-  const standing = describeStanding(debate);
+  const standing = useStanding(debate);
   return (
     <Tappable
       aria-label={[pollQuestion(debate), `${pollName(debate)}.`, standing].join(' ').trim()}

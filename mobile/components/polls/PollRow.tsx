@@ -6,10 +6,11 @@ import { colors, radius, space } from '../../constants/theme';
 import type { MyPoll } from '../../hooks/polls/useMyPolls';
 import { Poster } from '../title/Poster';
 import { IconButton, layout, Tappable, Text } from '../ui';
-import { describeStanding } from './standing';
+import { useStanding } from './standing';
 
 export function PollRow({ poll, onDelete }: { poll: MyPoll; onDelete: () => void }): ReactNode {
   const navigation = useNavigation();
+  const standing = useStanding(poll);
   const name = pollName(poll);
   return (
     <View style={styles.row}>
@@ -27,7 +28,7 @@ export function PollRow({ poll, onDelete }: { poll: MyPoll; onDelete: () => void
             {name}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={3}>
-            {poll.unsent ? 'Waiting to sync' : (describeStanding(poll) ?? 'Vote to see the result')}
+            {poll.unsent ? 'Waiting to sync' : (standing ?? 'Vote to see the result')}
           </Text>
         </View>
       </Tappable>

@@ -2,11 +2,12 @@ import type { Title, VoteResult } from '@reelbout/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useCreatePoll } from '../../hooks/polls/useCreatePoll';
 import { useArrowKeys } from '../../hooks/ranking/useArrowKeys';
 import { useSingleTap } from '../../hooks/ranking/useSingleTap';
 import { haptics } from '../../services/haptics';
 import { TitleRow } from '../title/TitleRow';
-import { ActionRow, Button, IconAction, layout, Sheet, Text } from '../ui';
+import { ActionRow, Button, IconAction, layout, LiveText, Sheet } from '../ui';
 import { Matchup } from './Matchup';
 
 interface Props {
@@ -18,12 +19,11 @@ interface Props {
   /** Left out while there is nothing to undo. */
   onUndo?: () => void;
   onUnseen: (title: Title) => void;
-  /** Further IconActions. */
-  children?: ReactNode;
 }
 
 /** A matchup to be decided: the reason above it, and every way to answer below. */
-export function Bout({ left, right, reason, onVote, onSkip, onUndo, onUnseen, children }: Props): ReactNode {
+export function Bout({ left, right, reason, onVote, onSkip, onUndo, onUnseen }: Props): ReactNode {
+  const createPoll = useCreatePoll();
   const { resting, once } = useSingleTap();
   const [askingWhich, setAskingWhich] = useState(false);
   const vote = (result: VoteResult): void =>
@@ -45,9 +45,9 @@ export function Bout({ left, right, reason, onVote, onSkip, onUndo, onUnseen, ch
 
   return (
     <View style={styles.bout}>
-      <Text testID="pair-reason" variant="strong" color="accentText" centered aria-live="polite">
+      <LiveText testID="pair-reason" variant="strong" color="accentText" centered>
         {reason}
-      </Text>
+      </LiveText>
       <View style={[styles.bout, resting && styles.resting]}>
         <Matchup left={left} right={right} onPick={vote} />
         <View style={layout.row}>
@@ -60,7 +60,7 @@ export function Bout({ left, right, reason, onVote, onSkip, onUndo, onUnseen, ch
         <IconAction icon="arrow-undo-outline" label="Undo" disabled={!onUndo} onPress={onUndo} />
         <IconAction icon="play-skip-forward-outline" label="Skip" onPress={onSkip} />
         <IconAction icon="eye-off-outline" label="Haven't seen it" onPress={() => setAskingWhich(true)} />
-        {children}
+        <IconAction icon="stats-chart-outline" label="Poll" onPress={() => createPoll(left, right)} />
       </ActionRow>
       {askingWhich && (
         <Sheet heading="Which haven't you seen?" onClose={() => setAskingWhich(false)}>

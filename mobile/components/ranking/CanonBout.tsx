@@ -1,16 +1,13 @@
 import type { Title } from '@reelbout/core';
 import type { ReactNode } from 'react';
-import { useCreatePoll } from '../../hooks/polls/useCreatePoll';
 import type { Bouts } from '../../hooks/ranking/useBouts';
 import { useAppDispatch } from '../../store/hooks';
 import { takeOutOfCanon } from '../../store/takeOutOfCanon';
-import { IconAction } from '../ui';
 import { Bout } from './Bout';
 
 /** The current pair from the user's own canon. */
 export function CanonBout({ bouts: { current, vote, skip, undo, canUndo } }: { bouts: Bouts }): ReactNode {
   const dispatch = useAppDispatch();
-  const createPoll = useCreatePoll();
   if (!current) return null;
   return (
     <Bout
@@ -21,12 +18,6 @@ export function CanonBout({ bouts: { current, vote, skip, undo, canUndo } }: { b
       onSkip={skip}
       onUndo={canUndo ? undo : undefined}
       onUnseen={(title: Title) => dispatch(takeOutOfCanon(title, 'unseen'))}
-    >
-      <IconAction
-        icon="stats-chart-outline"
-        label="Poll"
-        onPress={() => createPoll(current.left.title, current.right.title)}
-      />
-    </Bout>
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Bout, Title } from '@reelbout/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,7 @@ interface Props {
 /** Votes that a title took part in, each of which can be asked again or taken back. */
 export function PastBouts({ title, bouts, heading, note }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const [open, setOpen] = useState<{ sheet: 'rematch' | 'takeBack'; bout: Bout }>();
   const close = (): void => setOpen(undefined);
@@ -63,6 +65,8 @@ export function PastBouts({ title, bouts, heading, note }: Props): ReactNode {
         title={opponent}
         label={`${verb} ${opponent.name}, number ${rank}`}
         trailing={actions}
+        // Navigating would replace the title that is open.
+        onPress={() => navigation.dispatch(StackActions.push('Title', { titleId: opponent.id }))}
       >
         <Text variant="label" color={color}>
           {verb} #{rank}

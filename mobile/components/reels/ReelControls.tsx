@@ -24,7 +24,7 @@ export function ReelControls({
         disabled={atStart}
         onPress={() => onTurn(-1)}
       />
-      <View style={layout.fill}>{reel && <TitleActions title={reel} />}</View>
+      <View style={layout.fill}>{reel && <TitleActions title={reel} narrow />}</View>
       <IconButton
         icon="chevron-down"
         fill="glass"

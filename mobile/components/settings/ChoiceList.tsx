@@ -36,7 +36,6 @@ export function ChoiceList<Choice extends { name: string }>({
         keyExtractor={keyOf}
         renderItem={({ item }) => renderChoice(item)}
         initialNumToRender={14}
-        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.list}
         ListHeaderComponent={text ? null : <View style={styles.intro}>{children}</View>}

@@ -5,7 +5,7 @@ import { colors, radius, space, TOUCH_SIZE } from '../../constants/theme';
 import type { MyPick } from '../../hooks/showdown/useMyPicks';
 import { SideCount } from '../polls/SideCount';
 import { Matchup, type Side } from '../ranking/Matchup';
-import { Button, Icon, layout, Text } from '../ui';
+import { Button, Icon, layout, LiveText, Text } from '../ui';
 import { SIDES } from './describe';
 
 interface Props {
@@ -41,9 +41,9 @@ export function OpenMatch({ name, match, titles, pick, onVote }: Props): ReactNo
             size={18}
             color={pick.pending ? 'gold' : 'green'}
           />
-          <Text aria-live="polite" variant="label" numberOfLines={1} style={styles.words}>
-            {pick.pending ? 'Waiting to send' : 'Your pick'}: {titles[pick.side].name}
-          </Text>
+          <LiveText variant="label" numberOfLines={1} style={styles.words}>
+            {`${pick.pending ? 'Waiting to send' : 'Your pick'}: ${titles[pick.side].name}`}
+          </LiveText>
         </View>
       ) : (
         <View style={styles.buttons}>

@@ -8,7 +8,7 @@ import { Text } from '../ui';
 import { frontRunners, weekName, winnerOf } from './describe';
 import { PosterFan } from './PosterFan';
 
-const HERO_POSTER_WIDTH = 100;
+const HERO_POSTER_WIDTH = 80;
 const WINNER_POSTER_WIDTH = 140;
 
 /** The front runners and the theme, or the winner once there is one. */
@@ -16,7 +16,7 @@ export function ShowdownHero({ showdown }: { showdown: Showdown }): ReactNode {
   const winner = winnerOf(showdown);
   const glow = winner ? colors.gold : colors.accent;
   const posterWidth = winner ? WINNER_POSTER_WIDTH : HERO_POSTER_WIDTH;
-  const step = (useColumnWidth() - 2 * space.xl - posterWidth) / 4;
+  const step = Math.min((useColumnWidth() - 2 * space.xl - posterWidth) / 4, posterWidth * 0.7);
   return (
     <View>
       <View style={styles.stage}>
@@ -42,7 +42,7 @@ export function ShowdownHero({ showdown }: { showdown: Showdown }): ReactNode {
         {weekName(showdown)}
         {winner && ' winner'}
       </Text>
-      <Text role="heading" aria-level={2} variant="display" centered>
+      <Text role="heading" aria-level={2} variant={winner ? 'display' : 'heading'} centered>
         {winner?.name ?? showdown.theme}
       </Text>
       {winner && (

@@ -53,7 +53,7 @@ export function layOutBracket(width: number, fontScale: number): BracketLayout {
     },
     lineFrom(round, place) {
       const [from, to] = [middleOf(round, place), middleOf(round + 1, Math.floor(place / 2))];
-      return `M${from.x} ${round === 1 ? to.y : from.y}H${to.x}V${to.y}`;
+      return round === 1 ? `M${rowWidth} ${to.y}H${to.x}` : `M${from.x} ${from.y}H${to.x}V${to.y}`;
     },
   };
 }

@@ -10,7 +10,7 @@ export function Credits(): ReactNode {
   return (
     <View style={layout.row}>
       <View style={styles.tile}>
-        <Image source={tmdbLogo} alt="TMDB" style={styles.logo} />
+        <Image source={tmdbLogo} accessibilityLabel="TMDB" style={styles.logo} />
       </View>
       <Text variant="caption" color="muted" style={layout.fill}>
         Streaming availability from JustWatch. This product uses TMDB and the TMDB APIs but is not endorsed,

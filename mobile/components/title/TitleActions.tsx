@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useTitleStatus } from '../../hooks/title/useTitleStatus';
 import { ActionRow, IconAction } from '../ui';
 
-export function TitleActions({ title }: { title: Title }): ReactNode {
+/** A `narrow` row leaves out the poll. */
+export function TitleActions({ title, narrow }: { title: Title; narrow?: boolean }): ReactNode {
   const navigation = useNavigation();
   const { status, toggle } = useTitleStatus(title);
   const [seen, wanted] = [status === 'seen', status === 'want'];
@@ -33,12 +34,14 @@ export function TitleActions({ title }: { title: Title }): ReactNode {
         onPress={() => toggle('want')}
       />
       <IconAction label="Rank now" icon="podium-outline" color="text" onPress={rankNow} />
-      <IconAction
-        label="Create poll"
-        icon="stats-chart-outline"
-        color="text"
-        onPress={() => navigation.navigate('NewPoll', { titleId: title.id })}
-      />
+      {!narrow && (
+        <IconAction
+          label="Create poll"
+          icon="stats-chart-outline"
+          color="text"
+          onPress={() => navigation.navigate('NewPoll', { titleId: title.id })}
+        />
+      )}
     </ActionRow>
   );
 }

@@ -25,7 +25,6 @@ export function TitleResults({
       renderItem={({ item }) => renderRow(item)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.list}
-      automaticallyAdjustKeyboardInsets
       ListHeaderComponent={
         <View style={layout.stack}>
           <RetryBanner read={read} />

@@ -3,6 +3,7 @@ import type { TonightPick } from '@reelbout/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { POSTER_RATIO, space } from '../../constants/theme';
+import { useSpokenChange } from '../../hooks/useSpokenChange';
 import { useTitleDetails } from '../../hooks/title/useTitleDetails';
 import { Reason } from '../deck/Reason';
 import { Backdrop } from '../title/Backdrop';
@@ -23,6 +24,7 @@ export function TonightHero({ pick }: { pick: TonightPick }): ReactNode {
   const details = useTitleDetails(title.id).read.data;
   const room = useWindowDimensions().height - RESERVED_HEIGHT;
   const posterHeight = Math.min(POSTER_HEIGHTS.most, Math.max(POSTER_HEIGHTS.least, room));
+  useSpokenChange(`${title.name}. ${reason}`);
   return (
     <>
       <View style={styles.stage}>

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, HEADER_HEIGHT, space } from '../../constants/theme';
 import { BackButton } from './BackButton';
+import { KeyboardAvoidingView } from './keyboard';
+import { layout } from './layout';
 import { Text } from './Text';
 
 interface Props {
@@ -10,11 +12,13 @@ interface Props {
   title: ReactNode;
   /** At the header's right: a count or icon buttons. */
   trailing?: ReactNode;
+  /** For a screen with a search field: its content ends where the keyboard begins. */
+  searching?: boolean;
   children: ReactNode;
 }
 
 /** A screen on the stack: safe areas, and a header with Back. */
-export function Screen({ title, trailing, children }: Props): ReactNode {
+export function Screen({ title, trailing, searching, children }: Props): ReactNode {
   return (
     <SafeFrame>
       <View style={styles.header}>
@@ -36,7 +40,13 @@ export function Screen({ title, trailing, children }: Props): ReactNode {
           trailing
         )}
       </View>
-      {children}
+      {searching ? (
+        <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        children
+      )}
     </SafeFrame>
   );
 }

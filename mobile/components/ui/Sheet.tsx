@@ -1,28 +1,35 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_COLUMN_WIDTH, radius, space } from '../../constants/theme';
+import { useAppStateIs } from '../../hooks/useAppStateIs';
 import { useAppSelector } from '../../store/hooks';
-import { selectLocked } from '../../store/slices/lock';
+import { selectLock } from '../../store/slices/lock';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
 import { Text } from './Text';
 
 interface Props {
   heading: string;
   message?: string;
   onClose: () => void;
+  /** On iOS, giving it fades the sheet out, and it is called once that is over. */
+  onGone?: () => void;
   children: ReactNode;
 }
 
 /** A panel over the foot of the screen. Render it only while it is open. */
-export function Sheet({ heading, message, onClose, children }: Props): ReactNode {
+export function Sheet({ heading, message, onClose, onGone, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   // A Modal is drawn above everything, the lock screen included.
-  const locked = useAppSelector(selectLocked);
+  const { locked, enabled } = useAppSelector(selectLock);
+  // The blur over the app switcher's preview misses it too.
+  const veiled = useAppStateIs('inactive') && enabled;
   return (
     <Modal
-      visible={!locked}
+      visible={!locked && !onGone}
+      onDismiss={onGone}
       transparent
       animationType="fade"
       aria-label={heading}
@@ -31,7 +38,7 @@ export function Sheet({ heading, message, onClose, children }: Props): ReactNode
     >
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        <View style={[styles.sheet, { paddingBottom: bottom, opacity: veiled ? 0 : 1 }]}>
           <View style={styles.top}>
             <Text role="heading" aria-level={2} variant="subheading" style={styles.heading}>
               {heading}

@@ -9,7 +9,7 @@ import { Text } from './Text';
 /** With `yields`, the mark wraps out of sight where there is room only for the name. */
 export function Wordmark({ yields }: { yields?: boolean }): ReactNode {
   return (
-    <View style={[layout.row, yields && styles.line]}>
+    <View style={[layout.row, styles.markFirst, yields && styles.line]}>
       <Text role="heading" variant="display" allowFontScaling={false}>
         Reelbout
       </Text>
@@ -19,11 +19,10 @@ export function Wordmark({ yields }: { yields?: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  markFirst: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   line: {
     height: typeScale.display.lineHeight,
-    flexDirection: 'row-reverse',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     overflow: 'hidden',
   },
   mark: { width: 36, height: 30 },

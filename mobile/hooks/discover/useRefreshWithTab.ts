@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Read } from '../useRead';
-import { useRefresh } from './useRefresh';
+import { useRereadOnReturn } from '../useRereadOnReturn';
 
-/** For a section with a read of its own: reads again whenever Discover is refreshed. */
+/** For a section with a read of its own: reads again whenever Discover is refreshed or returned to. */
 export function useRefreshWithTab(read: Read<unknown>, refreshing: boolean): void {
-  const refresh = useEffectEvent(useRefresh(read).refresh);
+  useRereadOnReturn(read);
+  const reread = useEffectEvent(read.retry);
   useEffect(() => {
-    if (refreshing) refresh();
+    if (refreshing) reread();
   }, [refreshing]);
 }

@@ -4,6 +4,7 @@ import { listsApi } from '../../services/listsApi';
 import { useAppSelector } from '../../store/hooks';
 import { indexWithEdit, selectListEdits } from '../../store/lists/pending';
 import { useRead, type Read } from '../useRead';
+import { useRereadOnReturn } from '../useRereadOnReturn';
 
 interface MyLists {
   read: Read<object>;
@@ -12,6 +13,7 @@ interface MyLists {
 
 export function useMyLists(): MyLists {
   const read = useRead(listsApi.endpoints.myLists, undefined);
+  useRereadOnReturn(read);
   const edits = useAppSelector(selectListEdits, shallowEqual);
   const lists = edits
     .reduce(indexWithEdit, read.data?.lists ?? [])

@@ -1,5 +1,6 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { useAppStore } from '../../store/hooks';
 import { selectLock } from '../../store/slices/lock';
 import type { AppStore } from '../../store/store';
@@ -11,7 +12,8 @@ function linksAfterUnlock(store: AppStore): LinkSource {
   const early = selectLock(store.getState()).lastLink;
   let handled = early;
   return {
-    ...(early && { getInitialURL: () => early.url }),
+    // The navigator's own would drop a link that takes over 150 ms to read.
+    getInitialURL: () => early?.url ?? Linking.getInitialURL(),
     subscribe: (open) =>
       store.subscribe(() => {
         const { locked, lastLink } = selectLock(store.getState());

@@ -9,6 +9,8 @@ const DETAILS: Record<LockSupport, string> = {
   noPasscode: 'Set a passcode for this device first, in its system settings.',
   noHardware: Platform.select({
     web: "Reelbout can't use a face or fingerprint sensor in a browser. The lock is in the phone app.",
+    // iOS answers alike for a missing sensor and a refused permission.
+    ios: 'This device has no face or fingerprint sensor that Reelbout can use. If it has Face ID, allow that in system settings.',
     default: 'This device has no face or fingerprint sensor that Reelbout can use.',
   }),
 };

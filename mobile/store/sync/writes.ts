@@ -14,9 +14,15 @@ export type WriteOutcome<Answer = unknown> =
   /** It could not be sent for now, and stays in the queue. */
   | { state: 'waiting' };
 
+/** Without a session, a write that is open to anyone passes those that wait, unless one of them is about the same thing. */
 function nextWrite(state: RootState): QueuedWrite | undefined {
-  const write = state.outbox.writes.find(({ stage }) => stage !== 'done');
-  return selectSignedIn(state) || write?.endpoint.access === 'anyone' ? write : undefined;
+  const unsent = state.outbox.writes.filter(({ stage }) => stage !== 'done');
+  if (selectSignedIn(state)) return unsent[0];
+  const heldIds = new Set<unknown>();
+  for (const write of unsent) {
+    if (write.endpoint.access === 'anyone' && !heldIds.has(write.input.id)) return write;
+    heldIds.add(write.input.id);
+  }
 }
 
 /** A 409 such as `already_voted`, after an attempt whose reply was lost, means that it got through. */

@@ -1,9 +1,13 @@
 import { listEndpoints, titleEndpoints } from '@reelbout/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Modal, Platform, Share } from 'react-native';
 import { addList, rankInList } from '../../../dev/lists';
 import { launchApp, press } from './support/app';
 import { addMember, launchAsMember } from './support/members';
+import { openLink } from './support/system';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const openWith = (path) => jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`reelbout://${path}`);
 
@@ -17,9 +21,12 @@ async function inviteToRankedList() {
   return list;
 }
 
-test('a guest sees what an invite is for', async () => {
-  await inviteToRankedList();
+test('a guest whose app is open sees what an invite is for', async () => {
+  const { inviteCode } = await inviteToRankedList();
+  openWith('/welcome');
   launchApp();
+  await screen.findByText('What have you seen?');
+  await openLink(`${process.env.TEST_SERVER_URL}/join/${inviteCode}`);
   await screen.findByText('Ada invites you to rank');
   await press('Sign in to join');
   await screen.findByLabelText('E-mail address');
@@ -44,7 +51,7 @@ test('a member joins by link, votes, and gets a pick for tonight', async () => {
   await screen.findByText('Ranked #1 by the only one here');
 });
 
-test('an owner makes a list, adds a title and shows the invite', async () => {
+test('an owner makes a list, adds a title and shares the invite', async () => {
   openWith('/lists');
   await launchAsMember();
   await press('New list');
@@ -60,4 +67,12 @@ test('an owner makes a list, adds a title and shows the invite', async () => {
   await press('Members', 'tab');
   await press('Invite friends');
   await screen.findByLabelText('QR code of the invite link');
+
+  const sharing = Platform.OS === 'ios' ? shareAsync : jest.spyOn(Share, 'share').mockResolvedValue({});
+  await press('Share link');
+  if (Platform.OS === 'ios') {
+    expect(sharing).not.toHaveBeenCalled();
+    fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
+  }
+  expect(JSON.stringify(sharing.mock.calls)).toContain('/join/');
 });

@@ -3,9 +3,9 @@ import { peopleEndpoints, syncEndpoints, titleEndpoints } from '@reelbout/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
-import { press } from './support/app';
+import { launchApp, press } from './support/app';
 import { addMember, launchAsMember } from './support/members';
-import { launchByLink } from './support/system';
+import { launchByLink, openLink } from './support/system';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -66,4 +66,15 @@ it('lifts a block', async () => {
   await press('Unblock Pest');
   await screen.findByText(`You unblocked @${pest.handle}.`);
   expect(screen.getByText('Nobody is blocked')).toBeVisible();
+});
+
+it("opens a profile's link from a cold and a warm start, with a working Back", async () => {
+  const [ada, bruno] = [await addMember({ displayName: 'Ada' }), await addMember({ displayName: 'Bruno' })];
+  launchByLink(`${process.env.TEST_SERVER_URL}/u/${ada.handle}`);
+  launchApp();
+  await screen.findByText('Ada');
+  await press('Back');
+  await screen.findByText('Discover');
+  await openLink(`${process.env.TEST_SERVER_URL}/u/${bruno.handle}`);
+  expect(await screen.findByText('Bruno')).toBeVisible();
 });

@@ -20,7 +20,7 @@ it('opens a poll from a cold and a warm start, with one vote and a working Back'
   await press('Vote for Alien');
   await screen.findByText('Yours is the first vote');
   await press('Back');
-  await screen.findByLabelText(/^Discover/);
+  await screen.findByText('Discover');
   app.unmount();
 
   launchApp();
@@ -56,7 +56,7 @@ it('makes a poll from a title, shares its link and lists it', async () => {
 it('votes in a debate from Discover', async () => {
   await askTestServer('debate', { question: 'Scarier?' });
   await launchAsMember();
-  fireEvent.press(await screen.findByLabelText(/^Discover/));
+  fireEvent.press(await screen.findByText('Discover'));
   fireEvent.press(await screen.findByText('Scarier?'));
   fireEvent.press(await screen.findByLabelText('Vote for The Thing'));
   expect(await screen.findByTestId('count-right')).toHaveTextContent(/100%.*Your\spick/);

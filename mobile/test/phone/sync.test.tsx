@@ -1,5 +1,5 @@
 import { accountEndpoints, syncEndpoints, titleEndpoints } from '@reelbout/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press } from './support/app';
 import { addMember, launchAsMember } from './support/members';
 
@@ -15,6 +15,8 @@ it("restores a member's titles, syncs a vote, and says when the session has laps
   await waitFor(async () => expect((await member.call(syncEndpoints.pull, {})).votes).toHaveLength(1));
 
   await member.call(accountEndpoints.signOut, {});
+  // Any sooner, the next vote would count as a double tap.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 400)));
   await vote();
   await press('Signed out. Sign in to sync');
   expect(await screen.findByText(/changes? waiting/)).toBeOnTheScreen();

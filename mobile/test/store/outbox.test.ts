@@ -1,5 +1,7 @@
-import { accountEndpoints, requestFor, syncChannel, titleEndpoints } from '@reelbout/core';
+import { randomUUID } from 'node:crypto';
+import { accountEndpoints, pollEndpoints, requestFor, syncChannel, titleEndpoints } from '@reelbout/core';
 import { describe, expect, it, vi } from 'vitest';
+import { addPoll, ALIEN, THE_THING } from '../../../dev/polls';
 import { addMember, stackForFile } from '../../../server/test/support';
 import { api } from '../../services/api';
 import { retryDelay } from '../../services/backoff';
@@ -47,6 +49,25 @@ describe('the queue', () => {
     const [refusal] = device.select(selectRefusals);
     expect(refusal).toEqual({ label: 'Your profile', message: expect.stringContaining('taken') });
     device.dispatch(dismissRefusal(refusal));
+    expect(device.select(selectRefusals)).toEqual([]);
+  });
+
+  it("lets a poll vote pass a lapsed member's writes, unless its poll is among them", async () => {
+    const { member, device } = await signedIn();
+    const [{ id }, ownId] = [await addPoll(await addMember(stack)), randomUUID()];
+    const ballotFor = (id) => ({ id, side: 'left', deviceId: randomUUID() });
+    device.network = networks.offline;
+    const options = { label: 'A poll' };
+    await device.dispatch(
+      enqueue(pollEndpoints.create, { id: ownId, leftId: ALIEN, rightId: THE_THING }, options),
+    );
+    for (const pollId of [ownId, id])
+      await device.dispatch(enqueue(pollEndpoints.vote, ballotFor(pollId), options));
+    await stack.server.context.pool.query('delete from sessions where uid = $1', [member.uid]);
+
+    device.network = networks.working;
+    await device.sync();
+    await expect.poll(() => device.select(selectPending, pollEndpoints.vote)).toMatchObject([{ id: ownId }]);
     expect(device.select(selectRefusals)).toEqual([]);
   });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsMember } from '../../store/membership';
+import { selectIsMember, selectNeedsProfile } from '../../store/membership';
 import { EmptyState, type IconName } from '../ui';
 
 interface Props {
@@ -19,13 +19,17 @@ export function MembersOnly({
   children,
 }: Props): ReactNode {
   const navigation = useNavigation();
+  const needsProfile = useAppSelector(selectNeedsProfile);
   if (useAppSelector(selectIsMember)) return children;
   return (
     <EmptyState
       icon={icon}
-      heading={heading}
-      message={reason}
-      action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
+      heading={needsProfile ? 'One step left' : heading}
+      message={needsProfile ? 'Choose a handle, so that friends know who you are.' : reason}
+      action={{
+        label: needsProfile ? 'Set up profile' : 'Sign in',
+        onPress: () => navigation.navigate('SignIn'),
+      }}
     />
   );
 }
