@@ -20,6 +20,10 @@ export function chromiumOptions(): LaunchOptions {
   // No name resolves, so nothing outside this computer, such as YouTube, is ever contacted.
   return {
     executablePath,
-    args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
   };
 }

@@ -1,4 +1,5 @@
 import type { Tier } from '@reelbout/core';
+import { Platform } from 'react-native';
 
 export const colors = {
   background: '#000000',
@@ -33,12 +34,15 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { poster: 8, card: 12, sheet: 20, round: 999 } as const;
 
+/** A browser shows its own font until ours has downloaded. */
+const family = (name: string): string => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
+
 export const fonts = {
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  heavy: 'Inter_800ExtraBold',
-  mono: 'SpaceMono_700Bold',
+  medium: family('Inter_500Medium'),
+  semibold: family('Inter_600SemiBold'),
+  bold: family('Inter_700Bold'),
+  heavy: family('Inter_800ExtraBold'),
+  mono: family('SpaceMono_700Bold'),
 } as const;
 
 export const typeScale = {

@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { addNetworkStateListener } from 'expo-network';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { fontFiles } from '../constants/fontFiles';
 import { checkConnection } from '../services/api';
 import { watchOtherTabs } from '../services/otherTabs';
@@ -45,5 +45,6 @@ export function useStartup(): { stage: Stage; retry: () => void } {
     };
   }, [dispatch, sync]);
 
-  return { stage: fontsLoaded || fontError ? stage : 'loading', retry: open };
+  const canDrawText = fontsLoaded || fontError || Platform.OS === 'web';
+  return { stage: canDrawText ? stage : 'loading', retry: open };
 }

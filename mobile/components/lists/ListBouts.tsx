@@ -33,15 +33,7 @@ export function ListBouts({ list }: { list: MyList }): ReactNode {
     >
       <ScrollView contentContainerStyle={layout.page}>
         {current ? (
-          <Bout
-            left={current.left.title}
-            right={current.right.title}
-            reason={current.reason}
-            onVote={bouts.vote}
-            onSkip={bouts.skip}
-            onUndo={canUndo ? undo : undefined}
-            onUnseen={markUnseen}
-          />
+          <Bout bouts={bouts} current={current} onUnseen={markUnseen} />
         ) : (
           <EmptyState
             icon="albums-outline"

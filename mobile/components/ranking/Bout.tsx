@@ -1,41 +1,46 @@
-import type { Title, VoteResult } from '@reelbout/core';
+import type { Title } from '@reelbout/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { space } from '../../constants/theme';
 import { useCreatePoll } from '../../hooks/polls/useCreatePoll';
 import { useArrowKeys } from '../../hooks/ranking/useArrowKeys';
+import type { Bouts } from '../../hooks/ranking/useBouts';
 import { useSingleTap } from '../../hooks/ranking/useSingleTap';
 import { haptics } from '../../services/haptics';
 import { TitleRow } from '../title/TitleRow';
-import { ActionRow, Button, IconAction, layout, LiveText, Sheet } from '../ui';
+import { LiveText, Sheet } from '../ui';
+import { BoutButtons, type Answer } from './BoutButtons';
 import { Matchup } from './Matchup';
 
 interface Props {
-  left: Title;
-  right: Title;
-  reason: string;
-  onVote: (result: VoteResult) => void;
-  onSkip: () => void;
-  /** Left out while there is nothing to undo. */
-  onUndo?: () => void;
+  bouts: Bouts;
+  current: NonNullable<Bouts['current']>;
   onUnseen: (title: Title) => void;
 }
 
 /** A matchup to be decided: the reason above it, and every way to answer below. */
-export function Bout({ left, right, reason, onVote, onSkip, onUndo, onUnseen }: Props): ReactNode {
+export function Bout({ bouts: { upNext, canUndo, vote, skip, undo }, current, onUnseen }: Props): ReactNode {
+  const [left, right] = [current.left.title, current.right.title];
   const createPoll = useCreatePoll();
   const { resting, once } = useSingleTap();
   const [askingWhich, setAskingWhich] = useState(false);
-  const vote = (result: VoteResult): void =>
-    once(() => {
-      haptics.tap();
-      onVote(result);
-    });
+  const answer = useLatestCallback((given: Answer): void => {
+    if (given === 'undo') undo();
+    else if (given === 'skip') skip();
+    else if (given === 'unseen') setAskingWhich(true);
+    else if (given === 'poll') createPoll(left, right);
+    else
+      once(() => {
+        haptics.tap();
+        vote(given);
+      });
+  });
   useArrowKeys({
-    ArrowLeft: () => vote('left'),
-    ArrowRight: () => vote('right'),
-    ArrowUp: () => vote('draw'),
-    ArrowDown: onSkip,
+    ArrowLeft: () => answer('left'),
+    ArrowRight: () => answer('right'),
+    ArrowUp: () => answer('draw'),
+    ArrowDown: skip,
   });
 
   const markUnseen = (title: Title): void => {
@@ -46,22 +51,16 @@ export function Bout({ left, right, reason, onVote, onSkip, onUndo, onUnseen }: 
   return (
     <View style={styles.bout}>
       <LiveText testID="pair-reason" variant="strong" color="accentText" centered>
-        {reason}
+        {current.reason}
       </LiveText>
-      <View style={[styles.bout, resting && styles.resting]}>
-        <Matchup left={left} right={right} onPick={vote} />
-        <View style={layout.row}>
-          <Button label="Left" onPress={() => vote('left')} style={layout.fill} />
-          <Button label="Draw" variant="glass" onPress={() => vote('draw')} style={layout.fill} />
-          <Button label="Right" onPress={() => vote('right')} style={layout.fill} />
-        </View>
-      </View>
-      <ActionRow>
-        <IconAction icon="arrow-undo-outline" label="Undo" disabled={!onUndo} onPress={onUndo} />
-        <IconAction icon="play-skip-forward-outline" label="Skip" onPress={onSkip} />
-        <IconAction icon="eye-off-outline" label="Haven't seen it" onPress={() => setAskingWhich(true)} />
-        <IconAction icon="stats-chart-outline" label="Poll" onPress={() => createPoll(left, right)} />
-      </ActionRow>
+      <Matchup
+        left={left}
+        right={right}
+        upNext={upNext ? { left: upNext.left.title, right: upNext.right.title } : undefined}
+        onPick={answer}
+      />
+      <BoutButtons canUndo={canUndo} onAnswer={answer} />
+      {resting && <View style={StyleSheet.absoluteFill} />}
       {askingWhich && (
         <Sheet heading="Which haven't you seen?" onClose={() => setAskingWhich(false)}>
           {[left, right].map((title) => (
@@ -80,5 +79,4 @@ export function Bout({ left, right, reason, onVote, onSkip, onUndo, onUnseen }: 
 
 const styles = StyleSheet.create({
   bout: { gap: space.sm },
-  resting: { pointerEvents: 'none' },
 });

@@ -6,18 +6,8 @@ import { takeOutOfCanon } from '../../store/takeOutOfCanon';
 import { Bout } from './Bout';
 
 /** The current pair from the user's own canon. */
-export function CanonBout({ bouts: { current, vote, skip, undo, canUndo } }: { bouts: Bouts }): ReactNode {
+export function CanonBout({ bouts }: { bouts: Bouts }): ReactNode {
   const dispatch = useAppDispatch();
-  if (!current) return null;
-  return (
-    <Bout
-      left={current.left.title}
-      right={current.right.title}
-      reason={current.reason}
-      onVote={vote}
-      onSkip={skip}
-      onUndo={canUndo ? undo : undefined}
-      onUnseen={(title: Title) => dispatch(takeOutOfCanon(title, 'unseen'))}
-    />
-  );
+  const markUnseen = (title: Title): void => dispatch(takeOutOfCanon(title, 'unseen'));
+  return bouts.current && <Bout bouts={bouts} current={bouts.current} onUnseen={markUnseen} />;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { topOfCanon, type Title, type TypeFilter } from '@reelbout/core';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
@@ -42,15 +42,7 @@ const Place = memo(function Place({
   );
 });
 
-/** The top of the canon, whose posters slide as votes reorder them. */
-export const LiveTop = memo(function LiveTop({ filter }: { filter: TypeFilter }): ReactNode {
-  const titles = useAppSelector(
-    (state) =>
-      topOfCanon(selectCanon(state), filter)
-        .slice(0, PLACES)
-        .map((entry) => entry.title),
-    shallowEqual,
-  );
+const Places = memo(function Places({ titles }: { titles: Title[] }): ReactNode {
   const width = (useColumnWidth() - 2 * space.lg - (PLACES - 1) * space.sm) / PLACES;
   return (
     <View style={{ height: titles.length > 0 ? width / POSTER_RATIO : 0 }}>
@@ -59,6 +51,18 @@ export const LiveTop = memo(function LiveTop({ filter }: { filter: TypeFilter })
       ))}
     </View>
   );
+});
+
+/** The top of the canon, whose posters slide as votes reorder them. It is drawn after the next pair. */
+export const LiveTop = memo(function LiveTop({ filter }: { filter: TypeFilter }): ReactNode {
+  const titles = useAppSelector(
+    (state) =>
+      topOfCanon(selectCanon(state), filter)
+        .slice(0, PLACES)
+        .map((entry) => entry.title),
+    shallowEqual,
+  );
+  return <Places titles={useDeferredValue(titles)} />;
 });
 
 const styles = StyleSheet.create({ place: { position: 'absolute', top: 0, left: 0 } });

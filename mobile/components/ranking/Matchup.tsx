@@ -1,11 +1,10 @@
 import type { Title } from '@reelbout/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, fonts, POSTER_RATIO, radius, space } from '../../constants/theme';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
-import { describeTitle } from '../title/describe';
-import { Poster } from '../title/Poster';
 import { Tappable, Text } from '../ui';
+import { Contender } from './Contender';
 
 const DISC_SIZE = 44;
 const MAX_SHARE_OF_HEIGHT = 0.32;
@@ -23,10 +22,22 @@ interface Props {
   renderFoot?: (side: Side) => ReactNode;
   /** The room it has, if less than the page's. */
   width?: number;
+  /** The pair that is likely to follow. */
+  upNext?: Record<Side, Title>;
 }
 
+const VersusDisc = memo(function VersusDisc({ posterWidth }: { posterWidth: number }): ReactNode {
+  return (
+    <View aria-hidden style={[styles.disc, { top: (posterWidth / POSTER_RATIO - DISC_SIZE) / 2 }]}>
+      <Text variant="label" allowFontScaling={false} style={styles.versus}>
+        VS
+      </Text>
+    </View>
+  );
+});
+
 /** Two posters head to head: the one matchup for ranking, lists, polls, debates and the Showdown. */
-export function Matchup({ onPick, picked, renderFoot, width, ...titles }: Props): ReactNode {
+export function Matchup({ onPick, picked, renderFoot, width, upNext, ...titles }: Props): ReactNode {
   const pageWidth = useColumnWidth() - 2 * space.lg;
   const sideWidth = ((width ?? pageWidth) - space.md) / 2;
   // On a short phone the posters give way, so that the buttons stay in reach.
@@ -36,29 +47,24 @@ export function Matchup({ onPick, picked, renderFoot, width, ...titles }: Props)
 
   const renderSide = (side: Side): ReactNode => {
     const title = titles[side];
-    const face = (
-      <>
-        <Poster title={title} width={posterWidth}>
-          {picked === side && <View style={[StyleSheet.absoluteFill, styles.ring]} />}
-        </Poster>
-        <View style={styles.caption}>
-          <Text variant="label" centered numberOfLines={2}>
-            {title.name}
-          </Text>
-          <Text variant="caption" color="muted" centered>
-            {describeTitle(title)}
-          </Text>
-        </View>
-      </>
-    );
+    const next = upNext?.[side];
+    const faces = (next && next.id !== title.id ? [title, next] : [title]).map((each) => (
+      <Contender
+        key={each.id}
+        title={each}
+        waiting={each !== title}
+        posterWidth={posterWidth}
+        picked={picked === side}
+      />
+    ));
     return (
       <View style={styles.side}>
         {onPick ? (
-          <Tappable aria-label={`Pick ${title.name}`} onPress={() => onPick(side)} style={styles.face}>
-            {face}
+          <Tappable aria-label={`Pick ${title.name}`} onPress={() => onPick(side)}>
+            {faces}
           </Tappable>
         ) : (
-          <View style={styles.face}>{face}</View>
+          faces
         )}
         {renderFoot?.(side)}
       </View>
@@ -69,11 +75,7 @@ export function Matchup({ onPick, picked, renderFoot, width, ...titles }: Props)
     <View style={styles.matchup}>
       {renderSide('left')}
       {renderSide('right')}
-      <View aria-hidden style={[styles.disc, { top: (posterWidth / POSTER_RATIO - DISC_SIZE) / 2 }]}>
-        <Text variant="label" allowFontScaling={false} style={styles.versus}>
-          VS
-        </Text>
-      </View>
+      <VersusDisc posterWidth={posterWidth} />
     </View>
   );
 }
@@ -81,10 +83,6 @@ export function Matchup({ onPick, picked, renderFoot, width, ...titles }: Props)
 const styles = StyleSheet.create({
   matchup: { flexDirection: 'row', gap: space.md },
   side: { flex: 1 },
-  face: { alignItems: 'center' },
-  // Room for two lines, so that the buttons below never move between pairs.
-  caption: { minHeight: 64, alignSelf: 'stretch', paddingTop: space.sm },
-  ring: { borderWidth: 3, borderColor: colors.accent, borderRadius: radius.card },
   disc: {
     position: 'absolute',
     left: '50%',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
 import { space } from '../../constants/theme';
@@ -32,8 +32,7 @@ function Move({ entry: { title, rank }, from }: RankMove): ReactNode {
   );
 }
 
-/** Where the last vote took its two titles. */
-export function RankMoves({ moves }: { moves: RankMove[] }): ReactNode {
+const Moves = memo(function Moves({ moves }: { moves: RankMove[] }): ReactNode {
   return (
     <View aria-live="polite" style={styles.moves}>
       {moves.map((move) => (
@@ -41,6 +40,11 @@ export function RankMoves({ moves }: { moves: RankMove[] }): ReactNode {
       ))}
     </View>
   );
+});
+
+/** Where the last vote took its two titles. It is drawn after the next pair. */
+export function RankMoves({ moves }: { moves: RankMove[] }): ReactNode {
+  return <Moves moves={useDeferredValue(moves)} />;
 }
 
 const styles = StyleSheet.create({

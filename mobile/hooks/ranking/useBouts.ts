@@ -7,9 +7,8 @@ import {
   type PairOptions,
   type VoteResult,
 } from '@reelbout/core';
-import { useEffect, useRef, useState } from 'react';
-import { preloadPosters } from '../../services/posters';
-import { useAppSelector, useAppStore, useServices } from '../../store/hooks';
+import { startTransition, useEffect, useState } from 'react';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectCanon, selectCanonFitted } from '../../store/slices/canon';
 import { castVote, selectLastVote, voteRetracted } from '../../store/slices/votes';
 
@@ -43,6 +42,8 @@ export interface RankMove {
 
 export interface Bouts {
   current: { left: CanonEntry; right: CanonEntry; reason: string } | null;
+  /** The pair that is likely to follow. */
+  upNext: Bouts['current'];
   /** Where the last vote took its two titles. */
   moves: RankMove[];
   /** The votes cast here that still stand. */
@@ -69,6 +70,11 @@ interface Tally {
 
 const after = (previous: Sides | null): PairOptions => ({ previous, random: Math.random });
 
+function entriesOf(pair: Pair | null, canon: Canon): Bouts['current'] {
+  const [left, right] = pair ? [findEntry(canon, pair.leftId), findEntry(canon, pair.rightId)] : [];
+  return pair && left && right ? { left, right, reason: pair.reason } : null;
+}
+
 /** One pair after another from the user's own canon. */
 export function useBouts(pairing: Pairing): Bouts {
   const { dispatch, getState } = useAppStore();
@@ -84,7 +90,6 @@ export function useBouts(pairing: Pairing): Bouts {
 
 /** One pair after another, with skip and undo. */
 export function useBoutsIn({ canon, fitted, lastPair, cast, retract }: Arena, pairing: Pairing): Bouts {
-  const { serverUrl } = useServices();
   const roundAfter = (previous: Sides | null): Round => ({
     pairing,
     canon,
@@ -95,35 +100,26 @@ export function useBoutsIn({ canon, fitted, lastPair, cast, retract }: Arena, pa
   const [tally, setTally] = useState<Tally>({ count: 0, undoable: [], ranksBefore: [] });
 
   const { pair } = round;
-  const [left, right] = pair ? [findEntry(canon, pair.leftId), findEntry(canon, pair.rightId)] : [];
-  const current = pair && left && right ? { left, right, reason: pair.reason } : null;
+  const current = entriesOf(pair, canon);
   // A refit alone never swaps the pair under the user's thumb.
   if (round.pairing !== pairing || (round.answered && fitted) || (!current && round.canon !== canon)) {
     setRound(roundAfter(round.previous));
   }
 
-  // The next pair is chosen while the user thinks, so that its posters are already loaded.
-  const ahead = useRef<Pair | null>(null);
+  // The next pair is chosen while the user thinks, so that it can be drawn ahead.
+  const [forecast, setForecast] = useState<{ follows: Pair; next: Pair | null }>();
   useEffect(() => {
     if (!pair || pairing.waitsForRefit) return;
     const timer = setTimeout(() => {
-      const next = (ahead.current = pairing.choose(canon, { ...after(pair), ahead: true }));
-      const titles = next
-        ? [next.leftId, next.rightId].flatMap((id) => findEntry(canon, id)?.title ?? [])
-        : [];
-      preloadPosters(serverUrl, titles);
+      const next = pairing.choose(canon, { ...after(pair), ahead: true });
+      startTransition(() => setForecast({ follows: pair, next }));
     }, LOOK_AHEAD_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      ahead.current = null;
-    };
-  }, [canon, pair, pairing, serverUrl]);
+    return () => clearTimeout(timer);
+  }, [canon, pair, pairing]);
+  const ahead = forecast?.follows === pair ? forecast.next : null;
 
   function advance(latest: Canon): void {
-    const next =
-      ahead.current && reasonHolds(latest, ahead.current)
-        ? ahead.current
-        : pairing.choose(latest, after(pair));
+    const next = ahead && reasonHolds(latest, ahead) ? ahead : pairing.choose(latest, after(pair));
     setRound({ pairing, canon: latest, previous: pair, pair: next });
   }
 
@@ -149,5 +145,15 @@ export function useBoutsIn({ canon, fitted, lastPair, cast, retract }: Arena, pa
     return entry ? { entry, from: rank } : [];
   });
   const skip = (): void => void (current && advance(canon));
-  return { current, moves, voteCount: tally.count, canUndo: tally.undoable.length > 0, vote, skip, undo };
+  const upNext = entriesOf(ahead, canon);
+  return {
+    current,
+    upNext,
+    moves,
+    voteCount: tally.count,
+    canUndo: tally.undoable.length > 0,
+    vote,
+    skip,
+    undo,
+  };
 }
