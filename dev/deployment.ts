@@ -13,7 +13,10 @@ export interface Deployment {
 }
 
 export async function prepareDeployment(options?: StackOptions): Promise<Deployment> {
-  const stack = await startStack(options);
+  const stack = await startStack({
+    ...options,
+    environment: { ...options?.environment, LOG_LEVEL: 'error' },
+  });
   const { context } = stack.server;
   await stack.server.stop();
   const database = await openDatabase(
@@ -29,7 +32,7 @@ export async function prepareDeployment(options?: StackOptions): Promise<Deploym
   return {
     stack: { ...stack, server: { ...stack.server, context: { ...context, ...database } } },
     async start(changes) {
-      const started = await startServerProcess({ ...stack.environment, ...changes });
+      const started = await startServerProcess({ ...stack.environment, ...options?.environment, ...changes });
       processes.push(started);
       return started;
     },

@@ -1,11 +1,11 @@
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { Logger } from 'pino';
 import { createAuthenticator } from './accounts/sessions';
 import { createFeatures, type ServerServices } from './features';
 import { endWhenIdle } from './platform/connections';
 import type { Context, Feature } from './platform/context';
 import { openDatabase } from './platform/database';
-import { createHttpApp } from './platform/http';
+import { createHttpServer } from './platform/http';
 import { startJobs } from './platform/jobs';
 import { listen } from './platform/listen';
 import { openLive } from './platform/live';
@@ -30,7 +30,7 @@ export async function startServer(
   const features = createFeatures(context, services);
   const authenticate = createAuthenticator(context);
 
-  const http = createServer(createHttpApp(context, features, authenticate, services.webApp));
+  const http = createHttpServer(context, features, authenticate, services.webApp);
   live.attach(
     http,
     features.flatMap((feature) => feature.feeds ?? []),

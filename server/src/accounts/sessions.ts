@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { addDays } from 'date-fns';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { Authenticate, Context } from '../platform/context';
@@ -27,16 +28,24 @@ export async function purgeSessions({ db, now }: Context): Promise<void> {
 }
 
 export function createAuthenticator({ db, now }: Context): Authenticate {
-  const findSession = db
-    .select({ sessionId: sessions.id, uid: sessions.uid, expiresAt: sessions.expiresAt })
+  const findSessions = db
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`)
+    .prepare('find_sessions');
+  // Requests that arrive together share a query. Nothing is cached, so a sign-out holds at once on every server.
+  const lookUp = new DataLoader(
+    async (hashes: readonly string[]) => {
+      const found = new Map((await findSessions.execute({ hashes })).map((row) => [row.tokenHash, row]));
+      return hashes.map((tokenHash) => found.get(tokenHash));
+    },
+    { cache: false, batchScheduleFn: (run) => setImmediate(run) },
+  );
 
   return async (token) => {
-    const [session] = await findSession.execute({ tokenHash: hashOf(token) });
+    const session = await lookUp.load(hashOf(token));
     if (!session || session.expiresAt <= now()) throw notSignedIn();
-    const { sessionId, uid, expiresAt } = session;
+    const { id: sessionId, uid, expiresAt } = session;
     // Use renews a session, with at most one write a day.
     if (expiresAt < addDays(now(), SESSION_DAYS - 1)) {
       await db
