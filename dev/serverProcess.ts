@@ -9,11 +9,13 @@ import { promisify } from 'node:util';
 import { healthEndpoint } from '@reelbout/core';
 import type { Environment } from '@reelbout/server/platform/settings';
 import pRetry from 'p-retry';
+import project from '../package.json' with { type: 'json' };
 import { createClient, type Client } from './client';
 import { freePort } from './ports';
 
 const SERVER_FOLDER = path.join(import.meta.dirname, '../server');
 const BLANK_PAGE = '<!DOCTYPE html><html><head><title>Reelbout</title></head><body></body></html>';
+const START_FLAGS = project.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const START_MS = 60_000;
 
 /** The production build of the server, in a process of its own. */
@@ -42,7 +44,7 @@ async function build(): Promise<{ entry: string; webFolder: string; remove: () =
 export async function startServerProcess(environment: Environment): Promise<ServerProcess> {
   const { entry, webFolder, remove } = await build();
   const port = await freePort();
-  const child = spawn(process.execPath, ['--enable-source-maps', entry], {
+  const child = spawn(process.execPath, [...START_FLAGS, entry], {
     env: { ...process.env, WEB_BUILD_FOLDER: webFolder, ...environment, PORT: String(port) },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -11,7 +11,7 @@ function recordNotifications() {
   };
 }
 
-export const returnToApp = (page: Page) =>
+const returnToApp = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 /** Allows notifications on a signed-in device, as in the system's settings, and waits for its token to reach the server. */

@@ -7,7 +7,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { Button, layout, Text } from '../ui';
 import { ProviderLogo } from './ProviderLogo';
 
-export function ProviderGroup({ heading, providers }: { heading: string; providers: Provider[] }): ReactNode {
+function ProviderGroup({ heading, providers }: { heading: string; providers: Provider[] }): ReactNode {
   if (providers.length === 0) return null;
   return (
     <View style={styles.group}>

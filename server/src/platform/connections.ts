@@ -15,7 +15,7 @@ export interface ConnectionSettings {
   DATABASE_TIMEOUT_SECONDS?: number;
 }
 
-export const timeoutMsOf = (settings: ConnectionSettings): number =>
+const timeoutMsOf = (settings: ConnectionSettings): number =>
   (settings.DATABASE_TIMEOUT_SECONDS ?? DEFAULT_TIMEOUT_SECONDS) * 1_000;
 
 export function connectionOptions(settings: ConnectionSettings, purpose: string): pg.ClientConfig {
