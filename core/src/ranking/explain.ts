@@ -25,7 +25,7 @@ export interface RankExplanation<V = Vote> {
 }
 
 /** Half the range, in standard deviations of the title's score. Calibrated by the `votes` benchmark. */
-const RANGE_DEVIATIONS = 1.33;
+const RANGE_DEVIATIONS = 1.28;
 /** How softly another title counts as above or below a score, in standard deviations of its own. */
 const BLUR = 0.4;
 

@@ -31,19 +31,21 @@ export function DiscoverScreen(): ReactNode {
       refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} progressViewOffset={top} />}
       contentContainerStyle={[styles.page, hasHero && styles.underHeader]}
     >
-      {sections && <RetryBanner read={read} style={[styles.banner, hasHero && [styles.overHero, { top }]]} />}
+      {sections ? (
+        <RetryBanner read={read} style={[styles.banner, hasHero && [styles.overHero, { top }]]} />
+      ) : (
+        <ReadPlaceholder read={read}>
+          <DiscoverSkeleton />
+        </ReadPlaceholder>
+      )}
       {hasHero && <Hero titles={featured} />}
       <ShowdownCard refreshing={refreshing} />
-      {sections ? (
+      {sections && (
         <>
           <SectionRail section="trending" sections={sections} read={read} />
           <SectionRail section="theaters" sections={sections} read={read} />
           <SectionRail section="trailers" sections={sections} read={read} />
         </>
-      ) : (
-        <ReadPlaceholder read={read}>
-          <DiscoverSkeleton />
-        </ReadPlaceholder>
       )}
       <DebatesRail refreshing={refreshing} />
     </TabPage>

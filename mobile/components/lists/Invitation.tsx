@@ -25,9 +25,12 @@ export function Invitation({ code }: { code: string }): ReactNode {
   if (invite && (isMember ? failure?.code === 'list_full' : invite.memberCount >= MAX_LIST_MEMBERS)) {
     const message = `${invite.name} already has ${MAX_LIST_MEMBERS} members. This link works again once someone leaves.`;
     return (
-      <EmptyState icon="people-outline" heading="This list is full" message={message}>
-        {!isMember && <Button variant="glass" label="Already in it? Sign in" onPress={signInToJoin} />}
-      </EmptyState>
+      <EmptyState
+        icon="people-outline"
+        heading="This list is full"
+        message={message}
+        action={isMember ? undefined : { label: 'Already in it? Sign in', onPress: signInToJoin }}
+      />
     );
   }
   if (!invite || failure) {

@@ -23,7 +23,7 @@ export function ListBouts({ list }: { list: MyList }): ReactNode {
   const markUnseen = (title: Title): void => {
     void dispatch(markSeenInList(list, title, false));
     const action = { label: 'Put back', onPress: () => dispatch(markSeenInList(list, title, true)) };
-    dispatch(showToast({ text: `You won't be asked about ${title.name} in this list.`, action }));
+    dispatch(showToast({ text: `${title.name} won't come up again`, action }));
   };
 
   return (
@@ -45,6 +45,7 @@ export function ListBouts({ list }: { list: MyList }): ReactNode {
           </EmptyState>
         )}
         <RankMoves moves={bouts.moves} />
+        <WaitingChanges listId={list.id} />
         {current && (
           <View style={layout.card}>
             <Text variant="label">{`You've voted on ${ranked} of ${countOf(seen, 'title')}`}</Text>
@@ -58,7 +59,6 @@ export function ListBouts({ list }: { list: MyList }): ReactNode {
             </Text>
           </View>
         )}
-        <WaitingChanges listId={list.id} />
       </ScrollView>
     </Screen>
   );

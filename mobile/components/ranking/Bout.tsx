@@ -2,7 +2,7 @@ import type { Title } from '@reelbout/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { space } from '../../constants/theme';
+import { space, typeScale } from '../../constants/theme';
 import { useCreatePoll } from '../../hooks/polls/useCreatePoll';
 import { useArrowKeys } from '../../hooks/ranking/useArrowKeys';
 import type { Bouts } from '../../hooks/ranking/useBouts';
@@ -12,6 +12,9 @@ import { TitleRow } from '../title/TitleRow';
 import { LiveText, Sheet } from '../ui';
 import { BoutButtons, type Answer } from './BoutButtons';
 import { Matchup } from './Matchup';
+
+/** A longer one is set smaller, so that it keeps to one line and the buttons stay where they are. */
+const LONG_REASON = 32;
 
 interface Props {
   bouts: Bouts;
@@ -50,7 +53,13 @@ export function Bout({ bouts: { upNext, canUndo, vote, skip, undo }, current, on
 
   return (
     <View style={styles.bout}>
-      <LiveText testID="pair-reason" variant="strong" color="accentText" centered>
+      <LiveText
+        testID="pair-reason"
+        variant={current.reason.length > LONG_REASON ? 'label' : 'strong'}
+        style={styles.reason}
+        color="accentText"
+        centered
+      >
         {current.reason}
       </LiveText>
       <Matchup
@@ -79,4 +88,5 @@ export function Bout({ bouts: { upNext, canUndo, vote, skip, undo }, current, on
 
 const styles = StyleSheet.create({
   bout: { gap: space.sm },
+  reason: { lineHeight: typeScale.strong.lineHeight },
 });

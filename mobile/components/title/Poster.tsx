@@ -54,7 +54,8 @@ export function Poster({ title, width, children }: Props): ReactNode {
           centered
           numberOfLines={large ? 6 : 4}
           allowFontScaling={large}
-          style={large ? styles.name : styles.smallName}
+          // A matchup's disc reaches into its posters.
+          style={large ? { padding: width > 120 ? space.lg : space.sm } : styles.smallName}
         >
           {title.name}
         </Text>
@@ -66,6 +67,5 @@ export function Poster({ title, width, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.raised },
-  name: { padding: space.sm },
   smallName: { padding: 1, fontSize: 9, lineHeight: 12 },
 });

@@ -30,7 +30,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props): React
         enterKeyHint="search"
         keyboardAppearance="dark"
         maxLength={MAX_SEARCH_LENGTH}
-        style={styles.input}
+        style={[styles.input, value === '' && styles.withoutClear]}
       />
       <View style={styles.icon}>
         <Icon name="search" size={18} color="muted" />
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     fontFamily: fonts.medium,
     fontSize: 16,
   },
+  withoutClear: { paddingRight: 0 },
   icon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });
