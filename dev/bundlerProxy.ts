@@ -9,12 +9,14 @@ import { RELAY_PATH } from './pushProtocol';
 export function proxyBundler(port: number): WebApp & { forwardReloads: (http: Server) => void } {
   const target = `http://localhost:${port}`;
   const proxy = createProxyServer({ target });
+  // A page that reloads resets its sockets, which would otherwise end the process.
+  proxy.on('error', () => {});
   return {
     serveFiles(request, response, next) {
       // Fast refresh evaluates the code that it is sent.
       response.removeHeader('Content-Security-Policy');
       const isScreen = request.method === 'GET' && !/\.|^\/assets\b/.test(request.path);
-      if (isScreen) next();
+      if (isScreen || /^\/(previews|\.well-known)\//.test(request.path)) next();
       else proxy.web(request, response, {}, next);
     },
     readPage: () =>

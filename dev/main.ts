@@ -49,7 +49,7 @@ async function main(environment: Environment): Promise<void> {
 
   const bundler = startBundler(Number(EXPO_PORT), Number(PORT));
   const ended = once(bundler, 'exit');
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => bundler.kill());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(signal, () => bundler.kill());
 
   if (typeof (await Promise.race([webApp.readPage(), ended])) === 'string') {
     console.log(`

@@ -1,10 +1,9 @@
 import { shallowEqual } from 'react-redux';
 import { haptics } from '../../services/haptics';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectCanonLoaded } from '../../store/slices/canon';
 import type { DeckAnswer, DeckCard, DeckDay } from '../../store/slices/deck';
 import { hideToast } from '../../store/slices/toast';
-import { dealDeck } from '../../store/watch/dealDeck';
+import { dealDeck, selectCanDeal } from '../../store/watch/dealDeck';
 import {
   selectCardsLeft,
   selectUndoable,
@@ -30,7 +29,7 @@ export function useDeck(): Deck {
   const dispatch = useAppDispatch();
   const offerRanking = useRankOffer();
   const { day, dealing = false, failure, held } = useAppSelector((state) => state.deck);
-  const retry = useFetchInView(dealDeck, useAppSelector(selectCanonLoaded));
+  const retry = useFetchInView(dealDeck, useAppSelector(selectCanDeal));
   const left = useAppSelector(selectCardsLeft, shallowEqual);
   const last = useAppSelector(selectUndoable, shallowEqual);
   // The old cards go first, so that a tap meant for one never lands on a new one.

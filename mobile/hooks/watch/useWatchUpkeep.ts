@@ -2,10 +2,9 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { preloadPosters } from '../../services/posters';
 import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
-import { selectCanonLoaded } from '../../store/slices/canon';
 import { selectOffline } from '../../store/slices/connection';
 import { selectOwner } from '../../store/slices/saving';
-import { dealDeck, keepDeckDealt } from '../../store/watch/dealDeck';
+import { dealDeck, keepDeckDealt, selectCanDeal } from '../../store/watch/dealDeck';
 import { refreshFacts, selectWanted } from '../../store/watch/watchlist';
 import { usePreferences } from '../usePreferences';
 
@@ -17,7 +16,7 @@ export function useWatchUpkeep(): void {
   const dispatch = useAppDispatch();
   const { serverUrl } = useServices();
   const { country } = usePreferences();
-  const ready = useAppSelector((state) => state.onboarding.finished && selectCanonLoaded(state));
+  const ready = useAppSelector((state) => state.onboarding.finished && selectCanDeal(state));
   const owner = useAppSelector(selectOwner);
   const offline = useAppSelector(selectOffline);
   const cards = useAppSelector((state) => state.deck.day?.cards);

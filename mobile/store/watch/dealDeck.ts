@@ -3,9 +3,10 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { lookUpTitles } from '../../services/watchApi';
-import { selectCanonLoaded } from '../slices/canon';
+import { selectCanonFitted, selectCanonLoaded } from '../slices/canon';
 import { cardHeld, dealEnded, dealStarted } from '../slices/deck';
 import { selectOwner } from '../slices/saving';
+import { selectSyncPhase } from '../sync/status';
 import type { AppThunk, RootState } from '../types';
 import { gatherCandidates } from './candidatePool';
 import { selectCardsLeft } from './swipes';
@@ -23,9 +24,15 @@ function isOutdated(state: RootState, now: number): boolean {
   const { day } = state.deck;
   if (!day) return true;
   const age = differenceInCalendarDays(now, parseISO(day.date));
-  // An import, or a new phone's first sync, can mark most of a deck before it is ever seen.
+  // An import can mark most of a deck before it is ever seen.
   const overtaken = day.swipes.length === 0 && selectCardsLeft(state).length < day.cards.length / 2;
   return age > 0 || age < -MAX_DAYS_BACK || overtaken;
+}
+
+/** A member's first deck on a device waits for their history, if that is on its way. */
+export function selectCanDeal(state: RootState): boolean {
+  if (state.deck.day || !state.session.user) return selectCanonLoaded(state);
+  return selectCanonFitted(state) && (state.sync.caughtUp || selectSyncPhase(state) !== 'syncing');
 }
 
 /** Lists only hint at offers, and can still hold a title that TMDB has deleted. */
@@ -46,7 +53,7 @@ export function dealDeck(): AppThunk<Promise<void>> {
     const state = getState();
     const { day, dealing, held } = state.deck;
     const standing = isOutdated(state, now()) ? undefined : day;
-    if (dealing || held || !selectCanonLoaded(state) || (standing && !standing.short)) return;
+    if (dealing || held || !selectCanDeal(state) || (standing && !standing.short)) return;
     const ownerChanged = (): boolean => selectOwner(getState()) !== selectOwner(state);
     const [taste, viewing, kept] = [selectTaste(state), dispatch(readViewing()), standing?.cards ?? []];
 

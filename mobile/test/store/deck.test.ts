@@ -1,4 +1,7 @@
+import { syncEndpoints } from '@reelbout/core';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { addMember } from '../../../dev/members';
+import { toTitle } from '../../../dev/tmdb';
 import { manyTitles, titleStack } from '../../../server/test/titles/support';
 import { cardHeld } from '../../store/slices/deck';
 import { selectStatus } from '../../store/slices/marks';
@@ -6,6 +9,8 @@ import { changePreferences } from '../../store/slices/preferences';
 import { savedDataOpened } from '../../store/slices/saving';
 import { dealDeck, keepDeckDealt, releaseCard } from '../../store/watch/dealDeck';
 import { selectCardsLeft, swipeCard, undoSwipe } from '../../store/watch/swipes';
+import { openDevice, slowNetwork } from './devices';
+import { fittedCanon } from './support';
 import { deviceOn } from './watchSupport';
 
 const catalogue = manyTitles(3_100);
@@ -24,6 +29,22 @@ beforeEach(() => void vi.stubEnv('TZ', 'America/New_York'));
 afterEach(() => void vi.useRealTimers().unstubAllEnvs());
 
 describe('a deal', () => {
+  it("waits for a member's history on a new device", async () => {
+    const [member, device] = [await addMember(stack), await openDevice(stack)];
+    const title = toTitle(catalogue[0]);
+    await member.call(syncEndpoints.push, { statuses: [{ title, status: 'seen', updatedAt: 1 }] });
+    const slow = slowNetwork();
+    device.network = (send, call) => (call.url === '/sync' ? slow.network(send) : send());
+    await device.signIn(member);
+    await fittedCanon(device.store);
+    expect(await dealt(device.store)).toBeFalsy();
+
+    slow.release();
+    await device.synced();
+    await fittedCanon(device.store);
+    expect((await dealt(device.store)).cards.map((card) => card.title.id)).not.toContain(title.id);
+  });
+
   it('has 20 unmarked films and shows, takes two calls, and outlives a restart', async () => {
     const device = await deviceOn(stack);
     for (const [index, status] of ['seen', 'want', 'dismissed'].entries()) {

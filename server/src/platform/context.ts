@@ -33,7 +33,7 @@ export interface Feature {
   routes?: Route[];
   feeds?: Feed[];
   jobs?: Job[];
-  /** Addresses outside /api, tried before the web app. */
+  /** Addresses outside /api, tried before the web app's page. */
   pages?: Router;
   /** Stops its timers when the server stops. */
   stop?: () => void | Promise<void>;

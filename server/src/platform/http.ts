@@ -83,7 +83,7 @@ export function createHttpServer(
       authenticate,
     ),
   );
-  app.use(...features.flatMap((feature) => feature.pages ?? []), webApp.serveFiles);
+  app.use(webApp.serveFiles, ...features.flatMap((feature) => feature.pages ?? []));
   app.use(async (request, response, next) => {
     if (!asksForScreen(request)) return next();
     response.set('Cache-Control', 'no-cache').send(await webApp.readPage());
