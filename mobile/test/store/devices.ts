@@ -45,7 +45,7 @@ export async function openDevice(stack, storage = memoryStorage()) {
     sync: () => device.store.tools.sync.wake(),
     synced: () => expect.poll(() => device.select(selectSyncPhase), { interval: 10 }).toBe('synced'),
     async signIn(member) {
-      const token = await openSession(stack.server.context.db, member.uid, new Date());
+      const token = await openSession(stack.server.context.db, member.uid, stack.server.context.now());
       await device.dispatch(signIn({ token, user: await member.call(accountEndpoints.me, {}) }));
       return token;
     },
