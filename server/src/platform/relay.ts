@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import type { PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
 import { createPool, endWhenIdle, type ConnectionSettings } from './connections';
@@ -21,6 +23,12 @@ export interface Relay<Message> {
   close(): Promise<void>;
 }
 
+/** A listener cannot tell a quiet connection from a dead one, but a query meets its deadline and ends it. */
+async function keepTesting(client: PoolClient): Promise<void> {
+  do await sleep(HEARTBEAT_MS, null, { ref: false });
+  while (await client.query('select').catch(() => null));
+}
+
 /** The adapter reconnects without a word, so its connections are watched for the gaps. */
 export function openRelay<Message>(
   io: Server,
@@ -35,15 +43,12 @@ export function openRelay<Message>(
   }
 
   const pool = createPool(settings, 'sockets', CONNECTIONS, logger).on('connect', (client) => {
-    let silence: NodeJS.Timeout | undefined;
-    // A process hears its own heartbeats. If they stop, a query meets its deadline and ends the connection.
+    void keepTesting(client);
+    // A process hears its own heartbeats.
     client.on('notification', () => {
-      silence =
-        silence?.refresh() ?? setTimeout(() => client.query('select').catch(lose), 2 * HEARTBEAT_MS).unref();
       if (!listening) io.serverSideEmit('gap');
       listening = true;
     });
-    client.on('end', () => clearTimeout(silence));
   });
   pool.on('remove', lose);
   io.adapter(createAdapter(pool, { heartbeatInterval: HEARTBEAT_MS, errorHandler: lose }));
