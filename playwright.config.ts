@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE } from './dev/chromium';
 
@@ -5,6 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
   globalSetup: './e2e/support/buildApp.ts',
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

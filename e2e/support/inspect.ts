@@ -7,6 +7,13 @@ const SIZES = [
   { width: 390, height: 844 },
 ];
 
+async function seriousFaults(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
+
 async function settle(page: Page) {
   await page.waitForFunction(() =>
     [...document.querySelectorAll('[role=alert]')].every((toast) => getComputedStyle(toast).opacity === '1'),
@@ -29,10 +36,6 @@ export async function inspect(page: Page, name: string) {
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${size.width}.png` });
   }
   await settle(page);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(
-    serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-    `axe on ${name}`,
-  ).toEqual([]);
+  // Text that starts to fade in meanwhile lacks contrast for a moment.
+  await expect.poll(() => seriousFaults(page), { message: `axe on ${name}`, timeout: 60_000 }).toEqual([]);
 }

@@ -25,7 +25,7 @@ export async function startServer(
   logger: Logger,
 ): Promise<RunningServer> {
   const { db, pool } = await openDatabase(settings, logger);
-  const live = openLive(settings, logger);
+  const live = await openLive(settings, logger);
   const context: Context = { settings, db, pool, logger, live, now: services.now };
   const features = createFeatures(context, services);
   const authenticate = createAuthenticator(context);

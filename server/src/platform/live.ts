@@ -43,7 +43,7 @@ export interface LiveServer extends Live {
 /** What every process does to its own sockets in a room. */
 type Order = { room: string } & ({ emit: [string, string, unknown] } | { close: true });
 
-export function openLive(settings: ConnectionSettings, logger: Logger): LiveServer {
+export async function openLive(settings: ConnectionSettings, logger: Logger): Promise<LiveServer> {
   const io = new Server({
     path: SOCKET_PATH,
     // Without polling, several processes need no sticky sessions.
@@ -59,7 +59,7 @@ export function openLive(settings: ConnectionSettings, logger: Logger): LiveServ
   }
 
   // A client that reconnects is checked again and refetches, which makes up for whatever it missed.
-  const relay = openRelay(io, settings, logger, {
+  const relay = await openRelay(io, settings, logger, {
     onMessage: obey,
     onGap: () => io.local.disconnectSockets(true),
   });

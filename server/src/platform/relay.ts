@@ -30,15 +30,15 @@ async function keepTesting(client: PoolClient): Promise<void> {
 }
 
 /** The adapter reconnects without a word, so its connections are watched for the gaps. */
-export function openRelay<Message>(
+export async function openRelay<Message>(
   io: Server,
   settings: ConnectionSettings,
   logger: Logger,
   { onMessage, onGap }: RelayListener<Message>,
-): Relay<Message> {
-  let listening = true;
+): Promise<Relay<Message>> {
+  let state: 'opening' | 'listening' | 'lost' = 'opening';
   function lose(): void {
-    listening = false;
+    state = 'lost';
     onGap();
   }
 
@@ -46,20 +46,24 @@ export function openRelay<Message>(
     void keepTesting(client);
     // A process hears its own heartbeats.
     client.on('notification', () => {
-      if (!listening) io.serverSideEmit('gap');
-      listening = true;
+      if (state === 'lost') io.serverSideEmit('gap');
+      state = 'listening';
     });
   });
   pool.on('remove', lose);
   io.adapter(createAdapter(pool, { heartbeatInterval: HEARTBEAT_MS, errorHandler: lose }));
   io.on('gap', onGap).on('messages', (messages: Message[]) => messages.forEach(onMessage));
+  while (state === 'opening') {
+    io.serverSideEmit('messages', []);
+    await pool.query('select');
+  }
 
   // What one turn sends goes as one notification.
   const waiting: Message[] = [];
   const flush = (): void => void (waiting.length > 0 && io.serverSideEmit('messages', waiting.splice(0)));
   return {
     send: (message) => void (waiting.push(message) === 1 && setImmediate(flush)),
-    isListening: () => listening,
+    isListening: () => state === 'listening',
     async close() {
       flush();
       await io.sockets.adapter.close();

@@ -100,7 +100,7 @@ test('each job runs once, and each round closes once', async () => {
 test('messages too large for one notification reach the other whole and in order', async () => {
   const ada = await addMember(stack);
   const { heard } = await watch(on(await start(), ada), syncChannel, ada.uid);
-  const live = openLive(context.settings, context.logger);
+  const live = await openLive(context.settings, context.logger);
   onTestFinished(live.close);
   const messages = ['same', 'same', '🎬'.repeat(20_000), 'x'.repeat(50_000), ''].map((text) => ({ text }));
   for (const message of messages) live.publish(syncChannel, ada.uid, message);

@@ -27,3 +27,8 @@ jest.mock('expo-constants', () => {
 require('expo-image').Image.prefetch = jest.fn(async () => true);
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+
+// A real server answers when it likes, so its updates cannot be wrapped in act().
+const reportError = console.error;
+console.error = (message, ...rest) =>
+  String(message).includes('not wrapped in act') || reportError(message, ...rest);
