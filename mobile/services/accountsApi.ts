@@ -7,12 +7,14 @@ import {
   type User,
   type UserChanges,
 } from '@reelbout/core';
+import { eraseDeletedAccount } from '../store/eraseDeletedAccount';
+import { selectOwner } from '../store/slices/saving';
 import { userReceived } from '../store/slices/session';
 import type { AppThunk } from '../store/types';
 import { api, callEndpoint, callServer } from './api';
 import type { ApiFailure } from './http';
 
-const { contact, updateMe, uploadAvatar, removeAvatar } = accountEndpoints;
+const { contact, updateMe, deleteMe, uploadAvatar, removeAvatar } = accountEndpoints;
 const { countries, services } = titleEndpoints;
 
 export const accountsApi = api.injectEndpoints({
@@ -55,6 +57,15 @@ export function clearAvatar(): AccountChange {
   return async (dispatch) => {
     const { data, error } = await dispatch(callEndpoint(removeAvatar, {}));
     if (data) dispatch(userReceived(data));
+    return error;
+  };
+}
+
+export function deleteAccount(): AccountChange {
+  return async (dispatch, getState) => {
+    const uid = selectOwner(getState());
+    const { error } = await dispatch(callEndpoint(deleteMe, {}));
+    if (!error) await dispatch(eraseDeletedAccount(uid));
     return error;
   };
 }

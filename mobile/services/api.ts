@@ -1,5 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import {
+  ACCOUNT_DELETED_ERROR_CODE,
   healthEndpoint,
   requestFor,
   type AnswerOf,
@@ -7,6 +8,7 @@ import {
   type Endpoint,
   type InputOf,
 } from '@reelbout/core';
+import { eraseDeletedAccount } from '../store/eraseDeletedAccount';
 import { connectionChanged, selectOffline } from '../store/slices/connection';
 import { selectOwner } from '../store/slices/saving';
 import { selectToken, tokenChanged } from '../store/slices/session';
@@ -19,11 +21,19 @@ const OWNER_CHANGED: ApiFailure = {
   message: 'The account on this device changed. Try again.',
 };
 
-/** Signs out, and leaves the account's data open, if the refused token is still the one in use. */
-export function tokenRefused(token: string): AppThunk {
+/**
+ * Signs out if `token` is the current one. Local data is kept, unless `errorCode` confirms
+ * that this device's request to delete the account succeeded.
+ */
+export function handleRejectedToken(token: string, errorCode: string): AppThunk {
   return (dispatch, getState, { tokens }) => {
-    if (selectToken(getState()) === token) dispatch(tokenChanged(null));
-    void tokens.drop(token);
+    const isCurrentToken = selectToken(getState()) === token;
+    if (isCurrentToken) dispatch(tokenChanged(null));
+    if (isCurrentToken && errorCode === ACCOUNT_DELETED_ERROR_CODE) {
+      void dispatch(eraseDeletedAccount(selectOwner(getState())));
+    }
+    // A deleted account's token must outlive its data, so that an interrupted erase is retried.
+    if (errorCode !== ACCOUNT_DELETED_ERROR_CODE) void tokens.drop(token);
   };
 }
 
@@ -36,7 +46,7 @@ export function callServer(request: ApiRequest): AppThunk<Promise<ApiOutcome>> {
     if (offline !== selectOffline(getState())) dispatch(connectionChanged({ offline }));
     if (selectOwner(getState()) !== owner) return { error: OWNER_CHANGED };
     if (!token || outcome.error?.status !== 401) return outcome;
-    dispatch(tokenRefused(token));
+    dispatch(handleRejectedToken(token, outcome.error.code));
     // A call that is open to anyone still works without the token.
     return dispatch(callServer(request));
   };

@@ -1,4 +1,5 @@
 import {
+  ACCOUNT_DELETED_ERROR_CODE,
   SOCKET_PATH,
   type Channel,
   type MessageOf,
@@ -7,6 +8,8 @@ import {
 } from '@reelbout/core';
 import { io, type Socket } from 'socket.io-client';
 import { retryDelay } from './backoff';
+
+const TOKEN_ERROR_CODES = ['not_signed_in', ACCOUNT_DELETED_ERROR_CODE];
 
 export interface LiveHandlers<C extends Channel> {
   onMessage?: (message: MessageOf<C>) => void;
@@ -25,12 +28,15 @@ export interface Live {
 
 type Watcher = WatchRequest & LiveHandlers<Channel>;
 
-interface Troubles {
-  onTokenRefused: (token: string) => void;
+interface ConnectionErrorHandlers {
+  onTokenRejected: (token: string, errorCode: string) => void;
   onUnreachable: () => void;
 }
 
-export function createLive(serverUrl: string, { onTokenRefused, onUnreachable }: Troubles): Live {
+export function createLive(
+  serverUrl: string,
+  { onTokenRejected, onUnreachable }: ConnectionErrorHandlers,
+): Live {
   const watchers = new Set<Watcher>();
   let token: string | null = null;
   let socket: Socket | undefined;
@@ -71,8 +77,9 @@ export function createLive(serverUrl: string, { onTokenRefused, onUnreachable }:
       .on('disconnect', retryLater)
       .on('connect_error', ({ data }: Error & { data?: WatchReply }) => {
         retryLater();
-        if (!data) onUnreachable();
-        else if (token && data.error?.code === 'not_signed_in') onTokenRefused(token);
+        const errorCode = data?.error?.code;
+        if (!errorCode) onUnreachable();
+        else if (token && TOKEN_ERROR_CODES.includes(errorCode)) onTokenRejected(token, errorCode);
       })
       .onAny((channel: string, key: string, message: unknown) => {
         for (const watcher of watchersOf(channel, key)) watcher.onMessage?.(message);

@@ -39,10 +39,3 @@ export function signIn({ token, user }: { token: string; user: User }): AppThunk
 export function signOut(): AppThunk<Promise<boolean>> {
   return changeOfAccount((_dispatch, _getState, { saver }) => saver.changeOwner(GUEST_SESSION));
 }
-
-/** Erases what the device holds of an account that has been deleted, and opens an empty guest. */
-export function forgetAccount(): AppThunk<Promise<boolean>> {
-  return changeOfAccount((_dispatch, _getState, { saver }) =>
-    saver.changeOwner(GUEST_SESSION, { erase: true }),
-  );
-}

@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
-import { api, checkConnection, tokenRefused } from '../services/api';
+import { api, checkConnection, handleRejectedToken } from '../services/api';
 import type { AppServices } from '../services/appServices';
 import { createHttpClient } from '../services/http';
 import { createLive } from '../services/live';
@@ -28,7 +28,7 @@ export function createAppStore(services: AppServices): AppStore {
     tokens,
     saver: createSaver({ storage: services.storage, tokens, keptReads }, () => store),
     live: createLive(services.serverUrl, {
-      onTokenRefused: (token) => store.dispatch(tokenRefused(token)),
+      onTokenRejected: (token, errorCode) => store.dispatch(handleRejectedToken(token, errorCode)),
       onUnreachable: () => store.dispatch(checkConnection()),
     }),
     sync: createSyncEngine(() => ({ ...store, tools })),

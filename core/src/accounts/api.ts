@@ -8,6 +8,9 @@ export const MAX_UPLOAD_MEGABYTES = 10;
 /** The side of a stored avatar. */
 export const AVATAR_PIXELS = 512;
 
+/** The error code of the 401 response to a token whose `deleteMe` request succeeded. */
+export const ACCOUNT_DELETED_ERROR_CODE = 'account_deleted';
+
 export const accountEndpoints = {
   requestCode: defineEndpoint({
     method: 'POST',

@@ -5,7 +5,7 @@ import { Banner, Button, Row, RowGroup, Sheet } from '../ui';
 
 function DeleteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const navigation = useNavigation();
-  const { busy, error, deleteAccount } = useDeleteAccount();
+  const { busy, error, requestDeletion } = useDeleteAccount();
   const exportFirst = (): void => {
     onClose();
     navigation.navigate('Export');
@@ -18,7 +18,7 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactNode {
     >
       {error && <Banner icon="warning" text={error} />}
       <Button variant="glass" label="Export my data first" onPress={exportFirst} />
-      <Button variant="outline" label="Delete for good" busy={busy} onPress={deleteAccount} />
+      <Button variant="outline" label="Delete for good" busy={busy} onPress={requestDeletion} />
     </Sheet>
   );
 }

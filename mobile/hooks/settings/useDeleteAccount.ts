@@ -1,21 +1,20 @@
-import { accountEndpoints } from '@reelbout/core';
 import { useState } from 'react';
-import { callEndpoint } from '../../services/api';
-import { forgetAccount } from '../../store/account';
+import { deleteAccount } from '../../services/accountsApi';
 import { useAppDispatch } from '../../store/hooks';
-import { showToast } from '../../store/slices/toast';
 import { useBusy } from '../useBusy';
 
-export function useDeleteAccount(): { busy: boolean; error: string | undefined; deleteAccount: () => void } {
+export function useDeleteAccount(): {
+  busy: boolean;
+  error: string | undefined;
+  requestDeletion: () => void;
+} {
   const dispatch = useAppDispatch();
-  const [busy, run] = useBusy();
+  const [busy, runWhileBusy] = useBusy();
   const [error, setError] = useState<string>();
-  const deleteAccount = (): void =>
-    run(async () => {
-      const deleted = await dispatch(callEndpoint(accountEndpoints.deleteMe, {}));
-      setError(deleted.error?.message);
-      if (deleted.data && (await dispatch(forgetAccount())))
-        dispatch(showToast({ text: 'Your account is deleted' }));
+  const requestDeletion = (): void =>
+    runWhileBusy(async () => {
+      const failure = await dispatch(deleteAccount());
+      setError(failure?.message);
     });
-  return { busy, error, deleteAccount };
+  return { busy, error, requestDeletion };
 }

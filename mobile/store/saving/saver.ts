@@ -2,7 +2,7 @@ import type { Store } from '@reduxjs/toolkit';
 import { api } from '../../services/api';
 import type { KeyValueStorage } from '../../services/appServices';
 import { GUEST, savedDataOpened, saveEnded, selectOwner } from '../slices/saving';
-import type { Session } from '../slices/session';
+import { GUEST_SESSION, type Session } from '../slices/session';
 import type { RootState } from '../types';
 import { openCabinet, type Cabinet } from './cabinet';
 import type { KeptReads } from './keptReads';
@@ -14,8 +14,10 @@ import { takeTurns } from './turns';
 export interface Saver {
   /** Loads what is saved into the store. Nothing is written before this has succeeded. */
   open(): Promise<void>;
-  /** Saves or erases the open data, then opens this session's. Throws, with the same owner open, if it can't. */
-  changeOwner(session: Session, options?: { erase: boolean }): Promise<void>;
+  /** Saves the current owner's data, then loads that of `session`. On a storage error it rejects, and the owner is unchanged. */
+  changeOwner(session: Session): Promise<void>;
+  /** Deletes the stored data of account `uid` and switches to the guest. Does nothing unless `uid` is the current owner. */
+  eraseAccount(uid: string): Promise<void>;
   /** Stops writing until the next `open`, because another tab has changed what is saved. */
   close(): void;
   isOpen(): boolean;
@@ -95,7 +97,7 @@ export function createSaver(
     return opened;
   }
 
-  async function changeOwner(session: Session, erase: boolean): Promise<void> {
+  async function changeOwner(session: Session, { erase }: { erase: boolean }): Promise<void> {
     const before = cabinets ?? (await open());
     const { device } = before;
     if (erase) {
@@ -123,9 +125,16 @@ export function createSaver(
     await Promise.all([keptReads.clear(), tokens.claim(ownerOf(session))]);
   }
 
+  async function eraseAccount(uid: string): Promise<void> {
+    // Another browser tab may have changed the owner, so reload before comparing it with `uid`.
+    if (!cabinets) await open();
+    if (selectOwner(store().getState()) === uid) await changeOwner(GUEST_SESSION, { erase: true });
+  }
+
   return {
     open: async () => void (await inTurn(open)),
-    changeOwner: (session, options) => inTurn(() => changeOwner(session, options?.erase ?? false)),
+    changeOwner: (session) => inTurn(() => changeOwner(session, { erase: false })),
+    eraseAccount: (uid) => inTurn(() => eraseAccount(uid)),
     close: () => void (cabinets = undefined),
     isOpen: () => cabinets !== undefined,
     noteChange() {

@@ -35,7 +35,7 @@ export function accountsFeature(context: Context, mail: MailService, hooks: Acco
       route(accountEndpoints.me, ({ viewer }) => readUser(context.db, viewer.uid)),
       route(accountEndpoints.updateMe, ({ viewer, input }) => changeUser(context, viewer.uid, input, hooks)),
       route(accountEndpoints.deleteMe, async ({ viewer }) => {
-        await deleteUser(context, viewer.uid, hooks.onDeleting);
+        await deleteUser(context, viewer, hooks.onDeleting);
         return {};
       }),
       route(accountEndpoints.contact, () => ({ email: context.settings.CONTACT_EMAIL ?? null })),

@@ -33,6 +33,14 @@ export const sessions = pgTable(
   (table) => [index().on(table.uid)],
 );
 
+/**
+ * The token hash of each session that deleted its account, so that a client that missed the response
+ * can confirm the deletion later. A row references no user, so it holds no personal data.
+ */
+export const accountDeletions = pgTable('account_deletions', {
+  tokenHash: text().primaryKey(),
+});
+
 /** Kept for an hour past their use, since the hourly limits on an address are counted from them. */
 export const signInCodes = pgTable(
   'sign_in_codes',

@@ -1,10 +1,10 @@
 import { syncChannel, type User, type UserChanges } from '@reelbout/core';
 import { eq, getTableColumns } from 'drizzle-orm';
-import type { Context } from '../platform/context';
+import type { Context, Viewer } from '../platform/context';
 import type { Database } from '../platform/database';
 import { ApiError, notSignedIn } from '../platform/errors';
 import { refuseOffensive } from './offensiveWords';
-import { openSession } from './sessions';
+import { openSession, recordAccountDeletion } from './sessions';
 import { signInCodes, users } from './tables';
 
 type AfterCommit = () => unknown;
@@ -96,13 +96,14 @@ export async function changeUser(
 /** Every other table that holds personal data cascades from `users`. */
 export async function deleteUser(
   { db, live }: Context,
-  uid: string,
+  { uid, sessionId }: Viewer,
   onDeleting: AccountHook[],
 ): Promise<void> {
   const afterCommit = await db.transaction(async (tx) => {
     // The stronger lock also holds back new rows that refer to the user, which the hooks would miss.
     const { email } = found(await tx.select(userColumns).from(users).where(eq(users.uid, uid)).for('update'));
     const afterCommit = await runHooks(onDeleting, tx, uid);
+    await recordAccountDeletion(tx, sessionId);
     await tx.delete(signInCodes).where(eq(signInCodes.email, email));
     await tx.delete(users).where(eq(users.uid, uid));
     return afterCommit;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { accountEndpoints } from '@reelbout/core';
 import { describe, expect, it, vi } from 'vitest';
 import { isOffensive } from '../../src/accounts/offensiveWords';
@@ -94,7 +95,8 @@ describe("other areas' hooks", () => {
     await expect(
       changeUser(context, member.uid, { private: false }, { onGoingPublic: hooks }),
     ).rejects.toThrow('failed');
-    await expect(deleteUser(context, member.uid, hooks)).rejects.toThrow('failed');
+    const viewer = { uid: member.uid, sessionId: randomUUID() };
+    await expect(deleteUser(context, viewer, hooks)).rejects.toThrow('failed');
     expect((await member.call(me, {})).private).toBe(true);
   });
 });

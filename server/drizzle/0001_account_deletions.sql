@@ -1,0 +1,3 @@
+CREATE TABLE "account_deletions" (
+	"token_hash" text PRIMARY KEY NOT NULL
+);
