@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useMemo, type ReactNode } from 'react';
+import { ScreenFocusProvider } from '../components/navigation/ScreenFocusProvider';
 import { NotificationUpkeep } from '../components/notifications/NotificationUpkeep';
 import { Recoverable } from '../components/shell/Recoverable';
 import { GoBack } from '../components/ui/BackButton';
@@ -37,7 +38,9 @@ const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <NotificationUpkeep>{children}</NotificationUpkeep>,
   screenLayout: ({ children, navigation }) => (
     <Recoverable onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
-      <GoBack value={navigation.goBack}>{children}</GoBack>
+      <ScreenFocusProvider>
+        <GoBack value={navigation.goBack}>{children}</GoBack>
+      </ScreenFocusProvider>
     </Recoverable>
   ),
   screens: {

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { WaitingInvite } from '../../components/lists/WaitingInvite';
+import { ScreenFocusProvider } from '../../components/navigation/ScreenFocusProvider';
 import { Recoverable } from '../../components/shell/Recoverable';
 import { Icon, type IconName } from '../../components/ui';
 import { colors, fonts } from '../../constants/theme';
@@ -38,7 +39,11 @@ export const Tabs = createBottomTabNavigator({
   },
   screenListeners: { tabPress: haptics.select },
   layout: ({ children }) => <WaitingInvite>{children}</WaitingInvite>,
-  screenLayout: ({ children }) => <Recoverable>{children}</Recoverable>,
+  screenLayout: ({ children }) => (
+    <Recoverable>
+      <ScreenFocusProvider>{children}</ScreenFocusProvider>
+    </Recoverable>
+  ),
   screens: {
     Rank: { screen: RankScreen, linking: 'rank', options: withIcon('podium', 'podium-outline') },
     Deck: { screen: DeckScreen, linking: 'deck', options: withIcon('albums', 'albums-outline') },

@@ -1,9 +1,11 @@
 import { MAX_LIST_NAME_LENGTH } from '@reelbout/core';
 import type { ReactNode } from 'react';
 import type { NameDraft } from '../../hooks/lists/useListName';
+import { useModalAutoFocus } from '../../hooks/useModalAutoFocus';
 import { TextField } from '../ui';
 
 export function NameField({ draft }: { draft: NameDraft }): ReactNode {
+  const autoFocusProps = useModalAutoFocus();
   return (
     <TextField
       label="List name"
@@ -11,7 +13,7 @@ export function NameField({ draft }: { draft: NameDraft }): ReactNode {
       value={draft.text}
       error={draft.error}
       maxLength={MAX_LIST_NAME_LENGTH}
-      autoFocus
+      {...autoFocusProps}
       enterKeyHint="done"
       onChangeText={draft.change}
       onSubmitEditing={draft.submit}

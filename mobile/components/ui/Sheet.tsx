@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_COLUMN_WIDTH, radius, space } from '../../constants/theme';
@@ -8,6 +8,7 @@ import { selectLock } from '../../store/slices/lock';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
+import { ScreenFocusContext } from './ScreenFocusContext';
 import { Text } from './Text';
 
 interface Props {
@@ -22,13 +23,14 @@ interface Props {
 /** A panel over the foot of the screen. Render it only while it is open. */
 export function Sheet({ heading, message, onClose, onGone, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  // A Modal is drawn above everything, the lock screen included.
-  const { locked, enabled } = useAppSelector(selectLock);
-  // The blur over the app switcher's preview misses it too.
-  const veiled = useAppStateIs('inactive') && enabled;
+  // A Modal renders above the lock screen, and above a screen that a deep link pushes.
+  const { locked: isLocked, enabled: isLockEnabled } = useAppSelector(selectLock);
+  const isScreenFocused = use(ScreenFocusContext);
+  // It also renders above the blur that hides the app switcher's snapshot.
+  const isContentHidden = useAppStateIs('inactive') && isLockEnabled;
   return (
     <Modal
-      visible={!locked && !onGone}
+      visible={isScreenFocused && !isLocked && !onGone}
       onDismiss={onGone}
       transparent
       animationType="fade"
@@ -38,7 +40,7 @@ export function Sheet({ heading, message, onClose, onGone, children }: Props): R
     >
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: bottom, opacity: veiled ? 0 : 1 }]}>
+        <View style={[styles.sheet, { paddingBottom: bottom, opacity: isContentHidden ? 0 : 1 }]}>
           <View style={styles.top}>
             <Text role="heading" aria-level={2} variant="subheading" style={styles.heading}>
               {heading}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, radius, space } from '../../constants/theme';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   hint?: string;
   error?: string;

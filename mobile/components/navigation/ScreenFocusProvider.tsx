@@ -1,0 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScreenFocusContext } from '../ui/ScreenFocusContext';
+
+export function ScreenFocusProvider({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+  return <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>;
+}
