@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useSecondsLeft } from '../../hooks/auth/useSecondsLeft';
 import type { SignInSteps } from '../../hooks/auth/useSignIn';
+import { useAlertAnnouncement } from '../../hooks/useAlertAnnouncement';
 import { Button, layout, Text } from '../ui';
 import { CodeBoxes } from './CodeBoxes';
 
@@ -21,6 +22,7 @@ function Resend({ onPress }: { onPress: () => void }): ReactNode {
 
 export function CodeStep({ steps }: { steps: SignInSteps }): ReactNode {
   const { code, error } = steps;
+  useAlertAnnouncement(error);
   return (
     <>
       <View style={layout.stack}>

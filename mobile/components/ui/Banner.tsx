@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, space, TOUCH_SIZE } from '../../constants/theme';
+import { useAlertAnnouncement } from '../../hooks/useAlertAnnouncement';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function Banner({ icon, text, action, style }: Props): ReactNode {
+  useAlertAnnouncement(text);
   return (
     <View role="alert" style={[styles.banner, style]}>
       <Icon name={icon} size={18} color="gold" />

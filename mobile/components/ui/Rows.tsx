@@ -77,7 +77,8 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchProps
     <View style={styles.row}>
       <RowLabel {...content} />
       <Switch
-        aria-label={content.label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={content.label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

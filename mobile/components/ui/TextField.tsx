@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, radius, space } from '../../constants/theme';
+import { useAlertAnnouncement } from '../../hooks/useAlertAnnouncement';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -11,6 +12,7 @@ interface Props extends TextInputProps {
 }
 
 export function TextField({ label, hint, error, style, ...input }: Props): ReactNode {
+  useAlertAnnouncement(error);
   const note = error ?? hint;
   return (
     <View style={styles.field}>
