@@ -3,7 +3,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { strToU8, zipSync } from 'fflate';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { pickFile } from '../../services/files';
 import { launchApp, press } from './support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -41,4 +42,12 @@ it('imports and reviews a zip, then shares the canon and its picture', async () 
   await press(/^Top-ten picture/);
   expect(await screen.findByText('My top three')).toBeVisible();
   expect(await sharedBy('Share picture')).toBe('file:///tmp/picture.png');
+});
+
+it('copies the picked file to the cache directory on iOS only', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await pickFile();
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: Platform.OS === 'ios' });
 });
