@@ -1,5 +1,11 @@
 import path from 'node:path';
-import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import type { ExpoConfig } from 'expo/config';
+import {
+  withAndroidManifest,
+  withGradleProperties,
+  withInfoPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const APP_ID = 'app.reelbout';
 const BLACK = '#000000';
@@ -12,14 +18,27 @@ const linkHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).host] : 
 const image = (name: string): string => path.join(__dirname, 'assets/images', name);
 
 /** Android gives AsyncStorage 6 MB unless told otherwise. */
-const withRoomForVotes: ConfigPlugin = (config) =>
+const withAsyncStorageSizeLimit: ConfigPlugin = (config) =>
   withGradleProperties(config, (gradle) => {
     const key = 'AsyncStorage_db_size_in_MB';
     const others = gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key);
     return { ...gradle, modResults: [...others, { type: 'property', key, value: '128' }] };
   });
 
-export default withRoomForVotes({
+function assertHttpsServerUrl<Config>(config: Config): Config {
+  if (serverUrl && !serverUrl.startsWith('https://')) {
+    throw new Error(
+      `PUBLIC_URL must start with https://, got "${serverUrl}". Native release builds block cleartext HTTP.`,
+    );
+  }
+  return config;
+}
+
+/** Mods run only in `expo prebuild`, so the web build and the dev server still accept an http PUBLIC_URL. */
+const withHttpsCheck: ConfigPlugin = (config) =>
+  withInfoPlist(withAndroidManifest(config, assertHttpsServerUrl), assertHttpsServerUrl);
+
+const appConfig: ExpoConfig = {
   name: 'Reelbout',
   slug: 'reelbout',
   version: '1.0.0',
@@ -71,4 +90,6 @@ export default withRoomForVotes({
     'expo-web-browser',
   ],
   extra: { serverUrl },
-});
+};
+
+export default withHttpsCheck(withAsyncStorageSizeLimit(appConfig));

@@ -1,11 +1,15 @@
 import { expect, it } from 'vitest';
 import { APP_FOLDER, runExpo } from '../../dev/expo';
 
-// What `expo prebuild` would write, without touching a developer's own native folders.
-const printed = await runExpo(APP_FOLDER, ['config', '--type', 'introspect', '--json'], {
-  PUBLIC_URL: 'https://reelbout.example',
-});
-const { android, ios } = JSON.parse(printed)._internal.modResults;
+/** Returns what `expo prebuild` would write, without modifying the android/ and ios/ directories. */
+async function introspectNativeConfig(publicUrl) {
+  const stdout = await runExpo(APP_FOLDER, ['config', '--type', 'introspect', '--json'], {
+    PUBLIC_URL: publicUrl,
+  });
+  return JSON.parse(stdout)._internal.modResults;
+}
+
+const { android, ios } = await introspectNativeConfig('https://reelbout.example');
 const { manifest } = android.manifest;
 const [application] = manifest.application;
 
@@ -46,4 +50,10 @@ it("the server's poll, invite, profile and Showdown links open the app", () => {
     'reelbout.example/u/',
     'reelbout.example/showdown',
   ]);
+});
+
+it('rejects an http PUBLIC_URL', async () => {
+  await expect(introspectNativeConfig('http://reelbout.example')).rejects.toThrow(
+    'PUBLIC_URL must start with https://, got "http://reelbout.example"',
+  );
 });
