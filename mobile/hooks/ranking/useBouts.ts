@@ -13,7 +13,7 @@ import { selectCanon, selectCanonFitted } from '../../store/slices/canon';
 import { castVote, selectLastVote, voteRetracted } from '../../store/slices/votes';
 
 const MAX_UNDOS = 50;
-const LOOK_AHEAD_DELAY_MS = 120;
+const PRELOAD_DELAY_MS = 120;
 
 type Sides = Pick<Pair, 'leftId' | 'rightId'>;
 
@@ -106,20 +106,25 @@ export function useBoutsIn({ canon, fitted, lastPair, cast, retract }: Arena, pa
     setRound(roundAfter(round.previous));
   }
 
-  // The next pair is chosen while the user thinks, so that it can be drawn ahead.
-  const [forecast, setForecast] = useState<{ follows: Pair; next: Pair | null }>();
+  // The next pair is chosen before the vote, so that its posters are loaded and laid out in advance.
+  const [preload, setPreload] = useState<{ previousPair: Pair; nextPair: Pair | null }>();
+  const preloadedPair = preload?.previousPair === pair ? preload.nextPair : null;
+  // A refit keeps a valid preloaded pair: replacing it would download and mount two more posters.
+  const isPreloadValid = preloadedPair !== null && reasonHolds(canon, preloadedPair);
   useEffect(() => {
-    if (!pair || pairing.waitsForRefit) return;
+    if (!pair || pairing.waitsForRefit || isPreloadValid) return;
     const timer = setTimeout(() => {
-      const next = pairing.choose(canon, { ...after(pair), ahead: true });
-      startTransition(() => setForecast({ follows: pair, next }));
-    }, LOOK_AHEAD_DELAY_MS);
+      const nextPair = pairing.choose(canon, { ...after(pair), ahead: true });
+      startTransition(() => setPreload({ previousPair: pair, nextPair }));
+    }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [canon, pair, pairing]);
-  const ahead = forecast?.follows === pair ? forecast.next : null;
+  }, [canon, pair, pairing, isPreloadValid]);
 
   function advance(latest: Canon): void {
-    const next = ahead && reasonHolds(latest, ahead) ? ahead : pairing.choose(latest, after(pair));
+    const next =
+      preloadedPair && reasonHolds(latest, preloadedPair)
+        ? preloadedPair
+        : pairing.choose(latest, after(pair));
     setRound({ pairing, canon: latest, previous: pair, pair: next });
   }
 
@@ -145,7 +150,7 @@ export function useBoutsIn({ canon, fitted, lastPair, cast, retract }: Arena, pa
     return entry ? { entry, from: rank } : [];
   });
   const skip = (): void => void (current && advance(canon));
-  const upNext = entriesOf(ahead, canon);
+  const upNext = entriesOf(preloadedPair, canon);
   return {
     current,
     upNext,
