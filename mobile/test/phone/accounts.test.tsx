@@ -6,7 +6,7 @@ import { Button } from '../../components/ui';
 import { useRequireMember } from '../../hooks/auth/useRequireMember';
 import { launchApp, press } from './support/app';
 import { addMember, askTestServer, launchAsMember } from './support/members';
-import { launchByLink } from './support/system';
+import { launchByLink, pressAndroidBack } from './support/system';
 
 // A member's action of this test's own, on the About screen.
 const mockWave = jest.fn();
@@ -38,6 +38,21 @@ it('joins by mailed code, and goes back to the unfinished profile after a restar
   await press('Continue');
   await press('My Canon');
 });
+
+if (Platform.OS === 'android') {
+  it('returns from the code step to the e-mail step on Back', async () => {
+    const email = `${randomUUID()}@reelbout.test`;
+    launchApp();
+    await press('Sign in');
+    await type('E-mail address', email);
+    await press('Send me a code');
+    await screen.findByLabelText('Sign-in code');
+
+    await pressAndroidBack();
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(email);
+  });
+}
 
 it('opens the Profile tab and every page of Settings', async () => {
   const { member } = await launchAsMember();

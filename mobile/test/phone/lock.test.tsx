@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as biometrics from 'expo-local-authentication';
 import * as capture from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { launchApp, press } from './support/app';
 import { launchAsMember } from './support/members';
-import { launchByLink, moveApp, openLink } from './support/system';
+import { launchByLink, moveApp, openLink, pressAndroidBack } from './support/system';
 
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_STRONG: 3 },
@@ -90,6 +90,32 @@ it('puts an open sheet away until the unlock', async () => {
   await answerPrompt(PASS);
   expect(screen.getByText('Sign out?')).toBeVisible();
 });
+
+it("hides an open sheet's content from the app switcher", async () => {
+  (await turnLockOn()).unmount();
+  launchByLink('reelbout://settings');
+  await launchAsMember();
+  await answerPrompt(PASS);
+  await press('Sign out');
+  expect(screen.getByText('Sign out?')).toBeVisible();
+
+  await moveApp('inactive');
+
+  expect(screen.getByText('Sign out?')).not.toBeVisible();
+});
+
+if (Platform.OS === 'android') {
+  it('exits the app on Back while locked', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    await turnLockOn();
+    await moveApp('background', 'active');
+    await answerPrompt(CANCEL);
+
+    await pressAndroidBack();
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+}
 
 it.each(['launches the app', 'comes before the first unlock', 'wakes the app'])(
   'acceptance 12: a link that %s waits for the unlock',

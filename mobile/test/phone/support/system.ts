@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 
 function eventsOf(module) {
   const listeners = new Set();
@@ -29,3 +29,5 @@ export const openLink = (url: string) => emitLink({ url });
 
 /** The link that the next launch is opened by. */
 export const launchByLink = (url: string) => Linking.getInitialURL.mockResolvedValueOnce(url);
+
+export const pressAndroidBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
