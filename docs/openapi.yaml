@@ -1,7 +1,7 @@
 # Written by `npm run openapi` from the schemas in core/src.
 
 openapi: 3.1.0
-info: { title: Reelbout, version: 1.0.0 }
+info: { title: Reelbout, version: 1.0.1 }
 servers: [ { url: /api } ]
 security: [ { session: [] } ]
 paths:

@@ -41,7 +41,7 @@ const withHttpsCheck: ConfigPlugin = (config) =>
 const appConfig: ExpoConfig = {
   name: 'Reelbout',
   slug: 'reelbout',
-  version: '1.0.0',
+  version: '1.0.1',
   scheme: 'reelbout',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
