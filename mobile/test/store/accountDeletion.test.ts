@@ -10,13 +10,15 @@ import { launch, titleNumbered } from './support';
 
 const stack = await stackForFile();
 const seenTitle = titleNumbered(1);
-const guestTitle = titleNumbered(2);
+const opponentTitle = titleNumbered(2);
+const guestTitle = titleNumbered(3);
 
 async function createSignedInDevice() {
   const member = await addMember(stack);
   const device = await openDevice(stack);
   await device.signIn(member);
   device.dispatch(setStatus([seenTitle], 'seen'));
+  device.vote(seenTitle, opponentTitle);
   await device.synced();
   return { member, device };
 }
