@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useSecondsLeft } from '../../hooks/auth/useSecondsLeft';
 import type { SignInSteps } from '../../hooks/auth/useSignIn';
-import { useAlertAnnouncement } from '../../hooks/useAlertAnnouncement';
-import { Button, layout, Text } from '../ui';
+import { Button, FieldError, layout, Text } from '../ui';
 import { CodeBoxes } from './CodeBoxes';
 
 const RESEND_SECONDS = 45;
@@ -22,7 +21,6 @@ function Resend({ onPress }: { onPress: () => void }): ReactNode {
 
 export function CodeStep({ steps }: { steps: SignInSteps }): ReactNode {
   const { code, error } = steps;
-  useAlertAnnouncement(error);
   return (
     <>
       <View style={layout.stack}>
@@ -34,11 +32,7 @@ export function CodeStep({ steps }: { steps: SignInSteps }): ReactNode {
         </Text>
       </View>
       <CodeBoxes code={code} faulty={error !== undefined} onChange={steps.typeCode} />
-      {error && (
-        <Text role="alert" variant="small" color="accentText">
-          {error}
-        </Text>
-      )}
+      {error && <FieldError message={error} />}
       <Button
         label="Sign in"
         busy={steps.busy}

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, radius, space } from '../../constants/theme';
-import { useAlertAnnouncement } from '../../hooks/useAlertAnnouncement';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -12,8 +12,6 @@ interface Props extends TextInputProps {
 }
 
 export function TextField({ label, hint, error, style, ...input }: Props): ReactNode {
-  useAlertAnnouncement(error);
-  const note = error ?? hint;
   return (
     <View style={styles.field}>
       <Text variant="label" color="secondary" aria-hidden>
@@ -27,9 +25,10 @@ export function TextField({ label, hint, error, style, ...input }: Props): React
         style={[styles.input, error !== undefined && styles.faulty, style]}
         {...input}
       />
-      {note && (
-        <Text variant="small" color={error ? 'accentText' : 'muted'} role={error ? 'alert' : undefined}>
-          {note}
+      {error && <FieldError message={error} />}
+      {!error && hint && (
+        <Text variant="small" color="muted">
+          {hint}
         </Text>
       )}
     </View>

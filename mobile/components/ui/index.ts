@@ -2,6 +2,7 @@ export { Banner } from './Banner';
 export { Button } from './Button';
 export { Chip, ChipRow } from './Chip';
 export { EmptyState } from './EmptyState';
+export { FieldError } from './FieldError';
 export { FormPage } from './FormPage';
 export { Icon, type IconName } from './Icon';
 export { ActionRow, IconAction } from './IconAction';
