@@ -13,7 +13,8 @@ const LINK_PATHS = ['/poll/', '/join/', '/u/', '/showdown'];
 
 // A phone build is tied to one server, whose https links open the app.
 const serverUrl = process.env.PUBLIC_URL?.replace(/\/+$/, '');
-const linkHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).host] : [];
+const isHttps = serverUrl !== undefined && serverUrl.startsWith('https://');
+const linkHosts = isHttps ? [new URL(serverUrl).host] : [];
 
 const image = (name: string): string => path.join(__dirname, 'assets/images', name);
 
@@ -26,7 +27,7 @@ const withAsyncStorageSizeLimit: ConfigPlugin = (config) =>
   });
 
 function assertHttpsServerUrl<Config>(config: Config): Config {
-  if (serverUrl && !serverUrl.startsWith('https://')) {
+  if (serverUrl && !isHttps) {
     throw new Error(
       `PUBLIC_URL must start with https://, got "${serverUrl}". Native release builds block cleartext HTTP.`,
     );
