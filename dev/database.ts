@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { unreachableDatabase } from '@reelbout/server/platform/database';
 import pg from 'pg';
 
@@ -8,6 +9,10 @@ export function siblingDatabaseUrl(suffix: string): string {
   const url = new URL(process.env.DATABASE_URL || LOCAL_POSTGRES);
   url.pathname = `/${url.pathname.slice(1) || 'reelbout'}_${suffix}`;
   return url.href;
+}
+
+export function generateTestDatabaseUrl(): string {
+  return siblingDatabaseUrl(`test_${randomBytes(6).toString('hex')}`);
 }
 
 async function administer(

@@ -6,7 +6,7 @@ import { readSettings, settingsSchema, type Environment } from '@reelbout/server
 import type { WebApp } from '@reelbout/server/platform/webApp';
 import { startServer, type RunningServer } from '@reelbout/server/server';
 import { createClient, type Client } from './client';
-import { createDatabaseIfMissing, dropDatabase, siblingDatabaseUrl } from './database';
+import { createDatabaseIfMissing, dropDatabase, generateTestDatabaseUrl } from './database';
 import { startMailbox, type Mailbox } from './mail';
 import { freePort } from './ports';
 import { createPushRelay, type PushRelay } from './push';
@@ -40,7 +40,7 @@ const blankWebApp: WebApp = {
 
 export async function startStack(options: StackOptions = {}): Promise<Stack> {
   const keptDatabaseUrl = options.environment?.DATABASE_URL;
-  const databaseUrl = keptDatabaseUrl ?? siblingDatabaseUrl(`test_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = keptDatabaseUrl ?? generateTestDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
 
   const tmdb = await startTmdbStandIn(options.catalogue, options.services?.now);

@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Button } from '../../components/ui';
 import { useRequireMember } from '../../hooks/auth/useRequireMember';
-import { launchApp, press } from './support/app';
+import { launchApp, press, requestSignInCode } from './support/app';
 import { addMember, askTestServer, launchAsMember } from './support/members';
 import { launchByLink, pressAndroidBack } from './support/system';
 
@@ -23,9 +23,7 @@ it('joins by mailed code, and goes back to the unfinished profile after a restar
   const handle = `ada_${randomUUID().slice(0, 8)}`;
   const email = `${handle}@reelbout.test`;
   const app = launchApp();
-  await press('Sign in');
-  await type('E-mail address', email);
-  await press('Send me a code');
+  await requestSignInCode(email);
   await type('Sign-in code', '12');
   const { code } = await askTestServer('code', { email });
   await type('Sign-in code', `12${code.slice(0, 4)} ${code.slice(4)}`);
@@ -43,9 +41,7 @@ if (Platform.OS === 'android') {
   it('returns from the code step to the e-mail step on Back', async () => {
     const email = `${randomUUID()}@reelbout.test`;
     launchApp();
-    await press('Sign in');
-    await type('E-mail address', email);
-    await press('Send me a code');
+    await requestSignInCode(email);
     await screen.findByLabelText('Sign-in code');
 
     await pressAndroidBack();
@@ -91,9 +87,7 @@ it("carries a guest's action on after sign-in, but not one that they backed out 
 
   await press('Wave');
   expect(await screen.findByText(/^Sign in to wave/)).toBeVisible();
-  await press('Sign in');
-  await type('E-mail address', email);
-  await press('Send me a code');
+  await requestSignInCode(email);
   await screen.findByLabelText('Sign-in code');
   expect(mockWave).not.toHaveBeenCalled();
   await type('Sign-in code', (await askTestServer('code', { email })).code);

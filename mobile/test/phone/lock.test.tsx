@@ -50,6 +50,14 @@ async function turnLockOn() {
   return app;
 }
 
+async function openSheetWithLockEnabled() {
+  (await turnLockOn()).unmount();
+  launchByLink('reelbout://settings');
+  await launchAsMember();
+  await answerPrompt(PASS);
+  await press('Sign out');
+}
+
 it('acceptance 12: after a relaunch and a cancelled prompt, nothing is drawn until the unlock', async () => {
   (await turnLockOn()).unmount();
   launchApp();
@@ -80,11 +88,7 @@ it('acceptance 12: a return from the background hides the screen, and keeps the 
 });
 
 it('puts an open sheet away until the unlock', async () => {
-  (await turnLockOn()).unmount();
-  launchByLink('reelbout://settings');
-  await launchAsMember();
-  await answerPrompt(PASS);
-  await press('Sign out');
+  await openSheetWithLockEnabled();
   await moveApp('background', 'active');
   expect(screen.queryByText('Sign out?')).toBeNull();
   await answerPrompt(PASS);
@@ -92,11 +96,7 @@ it('puts an open sheet away until the unlock', async () => {
 });
 
 it("hides an open sheet's content from the app switcher", async () => {
-  (await turnLockOn()).unmount();
-  launchByLink('reelbout://settings');
-  await launchAsMember();
-  await answerPrompt(PASS);
-  await press('Sign out');
+  await openSheetWithLockEnabled();
   expect(screen.getByText('Sign out?')).toBeVisible();
 
   await moveApp('inactive');

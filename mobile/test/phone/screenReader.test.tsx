@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { launchApp, press } from './support/app';
+import { launchApp, press, requestSignInCode } from './support/app';
 import { launchAsMember } from './support/members';
 import { launchByLink, openLink } from './support/system';
 
@@ -12,13 +12,6 @@ const FILE_ERROR = "That file couldn't be opened. Save it to this device, then t
 const { announceForAccessibility } = AccessibilityInfo;
 
 beforeEach(() => announceForAccessibility.mockClear());
-
-async function submitEmailAddress(emailAddress) {
-  launchApp();
-  await press('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('E-mail address'), emailAddress);
-  await press('Send me a code');
-}
 
 async function expectAnnouncement(message) {
   await waitFor(() => expect(announceForAccessibility).toHaveBeenCalledWith(message));
@@ -40,14 +33,16 @@ it('makes a progress bar an accessibility element on iOS only', async () => {
 });
 
 it("announces a text field's validation error", async () => {
-  await submitEmailAddress('not an address');
+  launchApp();
+  await requestSignInCode('not an address');
 
   const alert = await screen.findByRole('alert');
   await expectAnnouncement(alert.props.children);
 });
 
 it('announces a rejected sign-in code', async () => {
-  await submitEmailAddress(`${randomUUID()}@reelbout.test`);
+  launchApp();
+  await requestSignInCode(`${randomUUID()}@reelbout.test`);
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '00000000');
 
   const alert = await screen.findByRole('alert');

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,7 +7,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createClient } from '../../../dev/client';
-import { createDatabaseIfMissing, dropDatabase, siblingDatabaseUrl } from '../../../dev/database';
+import { createDatabaseIfMissing, dropDatabase, generateTestDatabaseUrl } from '../../../dev/database';
 import { startStack } from '../../../dev/stack';
 import { MIGRATIONS_FOLDER } from '../../src/paths';
 
@@ -24,7 +23,7 @@ async function applyInitialMigration(client) {
 }
 
 async function createReleasedDatabase() {
-  const databaseUrl = siblingDatabaseUrl(`test_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = generateTestDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
 

@@ -13,3 +13,9 @@ export function launchApp(services = {}) {
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
+
+export async function requestSignInCode(emailAddress: string) {
+  await press('Sign in');
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), emailAddress);
+  await press('Send me a code');
+}
